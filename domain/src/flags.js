@@ -1,0 +1,120 @@
+// A flag is never stored. It is derived from a record and that record's corrective actions:
+//   { id, logType, record, businessDate, raisedAt, actions, state, resolvedAt }
+// `logType` is 'temperature', 'delivery' or 'cooling'.
+// `state` is 'needs_action', 'awaiting_recheck', 'resolved' or 'withdrawn'.
+
+import { compareValues } from './collections.js';
+import {
+  getCoolingCompletion,
+  getCoolingDeadline,
+  isCoolingFailed,
+  isDeliveryTooWarm,
+} from './logEntries.js';
+import { getAllDayRecords, getDayRecords, getLoadedDates, getRecord } from './records/queries.js';
+import { getRecordHistory } from './records/versions.js';
+import { isTemperatureInRange } from './temperature.js';
+import { listDates } from './time/calendar.js';
+
+function hasEverFailed(record, isFailure) {
+  const { versions, corrections } = record.meta;
+  if (versions.length === 1 && corrections.length === 0) return isFailure(record);
+  return getRecordHistory(record).some(({ payload }) => isFailure(payload));
+}
+
+function getValueBreach(record, logType, isFailure) {
+  if (!hasEverFailed(record, isFailure)) return null;
+  return { logType, raisedAt: record.meta.timestamp, isCurrent: isFailure(record) };
+}
+
+function getCoolingBreach(recordSet, entry, now) {
+  const deadline = getCoolingDeadline(entry.details);
+  const completion = getCoolingCompletion(recordSet, entry);
+  // The time limit of a voided entry stops running at its last change.
+  const judgedAt = entry.voided ? getRecordHistory(entry).at(-1).createdAt : now;
+  const isCurrent = completion ? isCoolingFailed(entry.details, completion) : judgedAt > deadline;
+
+  const failedCompletion = getAllDayRecords(recordSet, 'coolingCompletions', entry.businessDate)
+    .filter(({ logId }) => logId === entry.id)
+    .find((candidate) =>
+      hasEverFailed(entry, ({ details }) =>
+        hasEverFailed(candidate, (payload) => isCoolingFailed(details, payload)),
+      ),
+    );
+  if (!isCurrent && !failedCompletion) return null;
+
+  const endedAt = failedCompletion?.endedAt ?? deadline;
+  return { logType: 'cooling', raisedAt: endedAt < deadline ? endedAt : deadline, isCurrent };
+}
+
+/** Returns `{ logType, raisedAt, isCurrent }` if any version of `record` broke its limit. */
+function getBreach(recordSet, record, now) {
+  if (record.meta.table === 'temperatureReadings') {
+    return getValueBreach(record, 'temperature', ({ inRange }) => !inRange);
+  }
+  if (record.meta.table !== 'logEntries') return null;
+  if (record.type === 'delivery') {
+    return getValueBreach(record, 'delivery', ({ details }) => isDeliveryTooWarm(details));
+  }
+  return record.type === 'cooling' ? getCoolingBreach(recordSet, record, now) : null;
+}
+
+/** True when `action` closes the flag of `record`. Only a reading needs a re-check. */
+export function isResolvingAction(recordSet, record, { recheckValueC, recheckImpossible }) {
+  if (record.meta.table !== 'temperatureReadings') return true;
+  if (typeof recheckValueC !== 'number') return Boolean(recheckImpossible);
+  const equipment = getRecord(recordSet, 'equipment', record.equipmentId);
+  return Boolean(equipment) && isTemperatureInRange(equipment.kind, recheckValueC);
+}
+
+function getFlagState({ isWithdrawn, resolvingAction, actions }) {
+  if (isWithdrawn) return 'withdrawn';
+  if (resolvingAction) return 'resolved';
+  return actions.length > 0 ? 'awaiting_recheck' : 'needs_action';
+}
+
+/** Returns the flag of `record`, or null if it never had one. */
+export function getFlag(recordSet, record, now) {
+  const breach = getBreach(recordSet, record, now);
+  if (!breach) return null;
+
+  const actions = getDayRecords(recordSet, 'correctiveActions', record.businessDate).filter(
+    ({ logId }) => logId === record.id,
+  );
+  const resolvingAction = actions.find((action) => isResolvingAction(recordSet, record, action));
+  const isWithdrawn = record.voided || !breach.isCurrent;
+  const state = getFlagState({ isWithdrawn, resolvingAction, actions });
+  return {
+    id: record.id,
+    logType: breach.logType,
+    record,
+    businessDate: record.businessDate,
+    raisedAt: breach.raisedAt,
+    actions,
+    state,
+    resolvedAt: state === 'resolved' ? resolvingAction.createdAt : null,
+  };
+}
+
+export function isFlagOpen({ state }) {
+  return state === 'needs_action' || state === 'awaiting_recheck';
+}
+
+/** Lists the flags of `businessDate` in every state, oldest first. */
+export function getDayFlags(recordSet, businessDate, now) {
+  return ['temperatureReadings', 'logEntries']
+    .flatMap((table) => getAllDayRecords(recordSet, table, businessDate))
+    .map((record) => getFlag(recordSet, record, now))
+    .filter(Boolean)
+    .sort((first, second) => compareValues(first.raisedAt, second.raisedAt));
+}
+
+export function getPeriodFlags(recordSet, { fromDate, toDate, now }) {
+  return listDates(fromDate, toDate).flatMap((date) => getDayFlags(recordSet, date, now));
+}
+
+/** Lists the open flags of every loaded day, oldest first. */
+export function getOpenFlags(recordSet, now) {
+  return getLoadedDates(recordSet)
+    .flatMap((date) => getDayFlags(recordSet, date, now))
+    .filter(isFlagOpen);
+}
