@@ -1,0 +1,26 @@
+/** An error that the API reports as `{ error: { code, message } }`. The app translates `code`. */
+export class HttpError extends Error {
+  constructor(status, code, message) {
+    super(message);
+    this.status = status;
+    this.code = code;
+  }
+}
+
+export class InvalidRequestError extends HttpError {
+  constructor(code, message) {
+    super(400, code, message);
+  }
+}
+
+export class AuthenticationError extends HttpError {
+  constructor(code, message) {
+    super(401, code, message);
+  }
+}
+
+export class StateConflictError extends HttpError {
+  constructor(code, message) {
+    super(409, code, message);
+  }
+}
