@@ -1,3 +1,4 @@
+export * from './account.js';
 export * from './codes.js';
 export * from './collections.js';
 export * from './files.js';
