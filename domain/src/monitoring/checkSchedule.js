@@ -73,7 +73,7 @@ function getEquipmentWindows(equipment, intervals) {
   return windows;
 }
 
-/** Lists `{ equipment, windows }` for `businessDate`, archived items included; none if closed. */
+/** Lists `{ equipment, dayStartsAt, windows }`, archived items included. A closed day has none. */
 export function getDaySchedule(recordSet, businessDate) {
   if (!isKitchenOpen(recordSet, businessDate)) return [];
   const kitchen = getKitchenOnDate(recordSet, businessDate);
@@ -90,6 +90,7 @@ export function getDaySchedule(recordSet, businessDate) {
   }));
   return getAllRecords(recordSet, 'equipment').map((equipment) => ({
     equipment,
+    dayStartsAt: day.startsAt,
     windows: getEquipmentWindows(equipment, intervals),
   }));
 }

@@ -22,6 +22,15 @@ export function isCheckPending({ status }) {
   return status === 'due' || status === 'overdue';
 }
 
+function findWindowRecord(records, { opensAt, endsAt }, dayStartsAt) {
+  // A record keeps its `businessDate` when `dayStartTime` is later moved past its timestamp.
+  const earliestTimestamp = opensAt === dayStartsAt ? '' : opensAt;
+  const record = records.find(
+    ({ meta }) => meta.timestamp >= earliestTimestamp && meta.timestamp < endsAt,
+  );
+  return record ?? null;
+}
+
 function getCheckStatus({ opensAt, overdueAt, endsAt }, record, now) {
   if (now < opensAt) return 'upcoming';
   if (record) return 'done';
@@ -37,13 +46,12 @@ export function getDayChecks(recordSet, businessDate, now) {
     ...getDayRecords(recordSet, 'skippedChecks', businessDate),
   ]);
   const checks = [];
-  for (const { equipment, windows } of getDaySchedule(recordSet, businessDate)) {
+  for (const { equipment, dayStartsAt, windows } of getDaySchedule(recordSet, businessDate)) {
     const equipmentId = equipment.id;
     const records = recordsByEquipmentId.get(equipmentId) ?? [];
     for (const checkWindow of windows) {
       const { opensAt, dueAt, overdueAt, endsAt, isOptional } = checkWindow;
-      const record =
-        records.find(({ meta }) => meta.timestamp >= opensAt && meta.timestamp < endsAt) ?? null;
+      const record = findWindowRecord(records, checkWindow, dayStartsAt);
       const status = getCheckStatus(checkWindow, record, now);
       if (status === 'missed' && isOptional) continue;
       checks.push({ equipmentId, businessDate, opensAt, dueAt, overdueAt, endsAt, status, record });

@@ -1,1 +1,5 @@
-export {};
+export * from './analytics.js';
+export { ARCHIVE_RECORD_TYPES, getArchiveRecords, getArchiveRecordType } from './archive.js';
+export * from './flagSummary.js';
+export * from './periods.js';
+export * from './trainingSummary.js';
