@@ -1,0 +1,30 @@
+import { createFakeHaptics } from '../fakes/haptics.js';
+import { getRandomBytes } from '../fakes/randomBytes.js';
+import { createFakeSecureStore } from '../fakes/secureStore.js';
+import { createFakeSplashScreen } from '../fakes/splashScreen.js';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker.jsx';
+import { filePicker } from './filePicker.js';
+import { createBrowserFileStore } from './fileStore.js';
+import { createIndexedDbStorage } from './indexedDbStorage.js';
+import { links } from './links.js';
+import { network } from './network.js';
+import { printer } from './printer.js';
+
+/** Browser stand-ins for every adapter except the notifier, the probe and billing. */
+export function createBrowserAdapters() {
+  return {
+    storage: createIndexedDbStorage('apronlog-storage'),
+    httpAdapter: 'xhr',
+    getRandomBytes,
+    getDeviceLanguages: () => navigator.languages.map((tag) => tag.split('-')[0]),
+    secureStore: createFakeSecureStore(createIndexedDbStorage('apronlog-tokens')),
+    network,
+    links,
+    haptics: createFakeHaptics(),
+    splashScreen: createFakeSplashScreen(),
+    printer,
+    filePicker,
+    fileStore: createBrowserFileStore(createIndexedDbStorage('apronlog-files')),
+    DateTimePicker: BrowserDateTimePicker,
+  };
+}

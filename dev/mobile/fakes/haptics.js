@@ -1,0 +1,9 @@
+export function createFakeHaptics() {
+  const playedKinds = [];
+  return {
+    playedKinds,
+    playFeedback(kind) {
+      playedKinds.push(kind);
+    },
+  };
+}

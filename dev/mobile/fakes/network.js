@@ -1,0 +1,6 @@
+import { createEmitter } from './emitter.js';
+
+export function createFakeNetwork() {
+  const { subscribe, emit } = createEmitter();
+  return { subscribeToReconnect: subscribe, emitReconnect: emit };
+}

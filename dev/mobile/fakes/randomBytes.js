@@ -1,0 +1,3 @@
+export function getRandomBytes(count) {
+  return crypto.getRandomValues(new Uint8Array(count));
+}
