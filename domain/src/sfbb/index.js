@@ -1,1 +1,21 @@
+export {
+  canWriteDiary,
+  getDiaryDay,
+  getDiaryDayStatus,
+  getDiarySummary,
+  isDiaryEntryLate,
+} from './diary.js';
+export * from './dueTimes.js';
+export * from './probeChecks.js';
+export * from './readConfirmations.js';
+export * from './reviewSchedule.js';
+export {
+  buildSafeMethodChanges,
+  buildSafeMethodFields,
+  findSafeMethodByKey,
+  getSafeMethodTexts,
+  isSafeMethodUnreviewed,
+  parseSafetyPoints,
+} from './safeMethods.js';
+export * from './signoffs.js';
 export * from './starterRecords.js';

@@ -16,7 +16,7 @@ const METHODS_BY_SECTION = {
   management: MANAGEMENT_METHODS,
 };
 
-function buildSafeMethodFields() {
+function listSafeMethodFields() {
   return SAFE_METHOD_SECTIONS.flatMap((section) =>
     METHODS_BY_SECTION[section].map(({ key, ...textsByField }) => ({
       presetKey: key,
@@ -31,7 +31,7 @@ function buildSafeMethodFields() {
   ).map((fields, sortIndex) => ({ ...fields, sortIndex }));
 }
 
-function buildCheckItemFields() {
+function listCheckItemFields() {
   return CHECK_PHASES.flatMap((phase) =>
     CHECK_ITEMS_BY_PHASE[phase].map(({ key, label, linkedLog, safeMethodKey }, sortIndex) => ({
       presetKey: `${phase}_check_${key}`,
@@ -44,7 +44,7 @@ function buildCheckItemFields() {
   );
 }
 
-function buildControlPointFields() {
+function listControlPointFields() {
   return CONTROL_POINTS.map(({ key, linkedLog, ...textsByField }, sortIndex) => ({
     presetKey: `control_point_${key}`,
     sortIndex,
@@ -59,9 +59,9 @@ function buildControlPointFields() {
  */
 export function getStarterRecords() {
   const fieldsByTable = {
-    safeMethods: buildSafeMethodFields(),
-    checkItems: buildCheckItemFields(),
-    controlPoints: buildControlPointFields(),
+    safeMethods: listSafeMethodFields(),
+    checkItems: listCheckItemFields(),
+    controlPoints: listControlPointFields(),
   };
   return Object.entries(fieldsByTable).flatMap(([table, tableFields]) =>
     tableFields.map((fields) => ({ table, presetKey: fields.presetKey, fields })),

@@ -198,7 +198,7 @@ Check dates, temperatures and seals as goods arrive. Refuse swollen packs and ba
 Damage lets bacteria in, and swelling shows that they may have grown.
 
 Use the oldest first. When you change containers, copy the name, ingredients and date.
-Serving food past its use-by date is illegal.`,
+Once the use-by date has gone, serving the food is illegal.`,
       tr: `Elinizdekini sayın ve yalnızca menünün gerektirdiği kadar sipariş verin.
 Fazla stok eskir ve para kaybettirir.
 
