@@ -10,7 +10,13 @@ import {
   isCoolingFailed,
   isDeliveryTooWarm,
 } from './logEntries.js';
-import { getAllDayRecords, getDayRecords, getLoadedDates, getRecord } from './records/queries.js';
+import {
+  getAllDayRecords,
+  getAllLinkedRecords,
+  getLinkedRecords,
+  getLoadedDates,
+  getRecord,
+} from './records/queries.js';
 import { getRecordHistory } from './records/versions.js';
 import { isTemperatureInRange } from './temperature.js';
 import { listDates } from './time/calendar.js';
@@ -33,14 +39,15 @@ function getCoolingBreach(recordSet, entry, now) {
   const judgedAt = entry.voided ? getRecordHistory(entry).at(-1).createdAt : now;
   const isCurrent = completion ? isCoolingFailed(entry.details, completion) : judgedAt > deadline;
 
-  const failedCompletion = getAllDayRecords(recordSet, 'coolingCompletions', entry.businessDate)
-    .filter(({ logId }) => logId === entry.id)
-    .find((candidate) =>
+  const failedCompletion = getAllLinkedRecords(recordSet, 'coolingCompletions', entry).find(
+    (candidate) =>
       hasEverFailed(entry, ({ details }) =>
         hasEverFailed(candidate, (payload) => isCoolingFailed(details, payload)),
       ),
-    );
-  if (!isCurrent && !failedCompletion) return null;
+  );
+  // An action shows that the time limit raised a flag, even if an earlier end was entered later.
+  const hasAction = getLinkedRecords(recordSet, 'correctiveActions', entry).length > 0;
+  if (!isCurrent && !failedCompletion && !hasAction) return null;
 
   const endedAt = failedCompletion?.endedAt ?? deadline;
   return { logType: 'cooling', raisedAt: endedAt < deadline ? endedAt : deadline, isCurrent };
@@ -77,9 +84,7 @@ export function getFlag(recordSet, record, now) {
   const breach = getBreach(recordSet, record, now);
   if (!breach) return null;
 
-  const actions = getDayRecords(recordSet, 'correctiveActions', record.businessDate).filter(
-    ({ logId }) => logId === record.id,
-  );
+  const actions = getLinkedRecords(recordSet, 'correctiveActions', record);
   const resolvingAction = actions.find((action) => isResolvingAction(recordSet, record, action));
   const isWithdrawn = record.voided || !breach.isCurrent;
   const state = getFlagState({ isWithdrawn, resolvingAction, actions });

@@ -1,4 +1,4 @@
-import { getDayRecords, getLoadedDates } from './records/queries.js';
+import { getDayRecords, getLinkedRecords, getLoadedDates } from './records/queries.js';
 import { addMinutes } from './time/calendar.js';
 
 /** A delivery above the limit of its `storageType` is flagged. Ambient goods have no limit. */
@@ -20,9 +20,7 @@ export function isCoolingFailed(details, { endedAt, endValueC }) {
 
 /** Returns the valid completion of a cooling `entry`. Of several, a failed one takes precedence. */
 export function getCoolingCompletion(recordSet, entry) {
-  const completions = getDayRecords(recordSet, 'coolingCompletions', entry.businessDate).filter(
-    ({ logId }) => logId === entry.id,
-  );
+  const completions = getLinkedRecords(recordSet, 'coolingCompletions', entry);
   return (
     completions.find((completion) => isCoolingFailed(entry.details, completion)) ?? completions[0]
   );

@@ -1,3 +1,4 @@
+import { groupBy } from '../collections.js';
 import { listDates } from '../time/calendar.js';
 
 const NO_RECORDS = Object.freeze([]);
@@ -13,6 +14,7 @@ function memoizeByTable(computeResult) {
 }
 
 const indexById = memoizeByTable((records) => new Map(records.map((item) => [item.id, item])));
+const indexByLogId = memoizeByTable((records) => groupBy(records, (record) => record.logId));
 const omitArchived = memoizeByTable((records) => records.filter((record) => !record.archived));
 const omitVoided = memoizeByTable((records) => records.filter((record) => !record.voided));
 const selectConflicting = memoizeByTable((records) =>
@@ -42,6 +44,16 @@ export function getAllDayRecords(recordSet, table, businessDate) {
 /** Returns one day's valid records of `table`, oldest first. Figures are computed from these. */
 export function getDayRecords(recordSet, table, businessDate) {
   return omitVoided(getAllDayRecords(recordSet, table, businessDate));
+}
+
+/** Returns the records of `table` whose `logId` is `record.id`, oldest first, voided ones included. */
+export function getAllLinkedRecords(recordSet, table, record) {
+  const dayRecords = getAllDayRecords(recordSet, table, record.businessDate);
+  return indexByLogId(dayRecords).get(record.id) ?? NO_RECORDS;
+}
+
+export function getLinkedRecords(recordSet, table, record) {
+  return omitVoided(getAllLinkedRecords(recordSet, table, record));
 }
 
 /** Returns the valid records of `table` from `fromDate` to `toDate` inclusive, oldest first. */

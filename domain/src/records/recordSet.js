@@ -29,13 +29,19 @@ function updateTable(records, writes, updateVersions) {
   return [...recordsById.values()].sort(compareRecords);
 }
 
+function haveSameItems(first, second) {
+  return first.length === second.length && first.every((item, index) => item === second[index]);
+}
+
 function applyCorrections(records, corrections) {
   const correctionsByTargetId = groupBy(corrections, (correction) => correction.targetId);
-  return records.map((record) => {
-    const recordCorrections = correctionsByTargetId.get(record.id);
-    if (!recordCorrections) return record;
-    return resolveRecord(record.meta.versions, recordCorrections.sort(compareOriginalVersions));
+  const correctedRecords = records.map((record) => {
+    const recordCorrections = correctionsByTargetId.get(record.id) ?? [];
+    recordCorrections.sort(compareOriginalVersions);
+    if (haveSameItems(recordCorrections, record.meta.corrections)) return record;
+    return resolveRecord(record.meta.versions, recordCorrections);
   });
+  return haveSameItems(correctedRecords, records) ? records : correctedRecords;
 }
 
 function updatePartition(partition, writes, updateVersions) {
@@ -44,8 +50,10 @@ function updatePartition(partition, writes, updateVersions) {
     tables[table] = updateTable(tables[table] ?? [], tableWrites, updateVersions);
   }
   const correctionsByTable = groupBy(tables.corrections ?? [], ({ targetTable }) => targetTable);
-  for (const [table, corrections] of correctionsByTable) {
-    tables[table] = applyCorrections(tables[table] ?? [], corrections);
+  // A table whose last correction was removed must be resolved again too.
+  const previousTargetTables = (partition?.corrections ?? []).map(({ targetTable }) => targetTable);
+  for (const table of new Set([...correctionsByTable.keys(), ...previousTargetTables])) {
+    tables[table] = applyCorrections(tables[table] ?? [], correctionsByTable.get(table) ?? []);
   }
   return tables;
 }

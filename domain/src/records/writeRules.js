@@ -92,7 +92,7 @@ function getCorrectionError({ table, payload }, context) {
   return (
     getPayloadError(corrected) ??
     getImmutableFieldError(corrected, context) ??
-    getReadingError(corrected, context)
+    ('valueC' in changes ? getReadingError(corrected, context) : null)
   );
 }
 
@@ -116,6 +116,8 @@ export function getWriteRuleError(write, context) {
 /** Lists the ids of the records whose versions `getWriteRuleError` reads for `write`. */
 export function getReferencedRecordIds({ table, staffId, payload }) {
   if (table === 'temperatureReadings') return [payload.id, staffId, payload.equipmentId];
-  if (table === 'corrections') return [payload.id, staffId, payload.targetId];
+  if (table === 'corrections') {
+    return [payload.id, staffId, payload.targetId, payload.targetEquipmentId].filter(Boolean);
+  }
   return [payload.id, staffId];
 }
