@@ -37,16 +37,17 @@ function startSchedule(endedWindows, scheduledWindows, startedAt) {
   );
   if (!firstWindow) return endedWindows;
 
-  const startedWindow =
-    firstWindow.dueAt < startedAt
-      ? { ...firstWindow, ...getDueFields(startedAt), isOptional: true }
-      : firstWindow;
-  // A window that was interrupted resumes with its records, so that its check counts once.
-  const earlierWindows = endedWindows.filter(
-    ({ opensAt, isOptional }) => !isOptional || opensAt < startedWindow.opensAt,
-  );
-  const opensAt = getLaterTimestamp(earlierWindows.at(-1)?.endsAt ?? '', startedWindow.opensAt);
-  return [...earlierWindows, { ...startedWindow, opensAt }, ...laterWindows];
+  const lastWindow = endedWindows.at(-1);
+  // An interrupted window resumes with its records, so that its check counts once.
+  if (lastWindow?.isOptional && lastWindow.dueAt === firstWindow.dueAt) {
+    const resumedWindow = { ...firstWindow, opensAt: lastWindow.opensAt };
+    return [...endedWindows.slice(0, -1), resumedWindow, ...laterWindows];
+  }
+
+  const opensAt = getLaterTimestamp(lastWindow?.endsAt ?? '', firstWindow.opensAt);
+  const lateStartFields =
+    firstWindow.dueAt < startedAt ? { ...getDueFields(startedAt), isOptional: true } : {};
+  return [...endedWindows, { ...firstWindow, opensAt, ...lateStartFields }, ...laterWindows];
 }
 
 /** Returns what replaces `openWindow` and the windows after it. Only future times can change. */
