@@ -1,1 +1,5 @@
-export {};
+export { getCleaningTaskHistory, getCleaningWeekGrid } from './history.js';
+export { DEFAULT_INTERVAL_DAYS, parseIntervalDays } from './intervals.js';
+export { getCleaningStatus } from './status.js';
+export { getCleaningDayProgress, getCleaningSummary } from './summary.js';
+export { getCleaningTaskStatuses } from './taskStatuses.js';
