@@ -13,7 +13,9 @@ CREATE TABLE kitchens (
   owner_user_id uuid NOT NULL UNIQUE REFERENCES users ON DELETE CASCADE,
   plan text NOT NULL DEFAULT 'trial' CHECK (plan IN ('trial', 'lite', 'pro', 'expired')),
   trial_ends_at timestamptz NOT NULL,
-  last_sequence integer NOT NULL DEFAULT 0
+  last_sequence integer NOT NULL DEFAULT 0,
+  -- Only tokens issued with this version are valid. It is on the row that every sync reads anyway.
+  token_version integer NOT NULL DEFAULT 0
 );
 
 CREATE TABLE record_versions (
@@ -27,12 +29,18 @@ CREATE TABLE record_versions (
   created_at timestamptz(3) NOT NULL,
   received_at timestamptz(3) NOT NULL,
   payload jsonb NOT NULL,
-  PRIMARY KEY (kitchen_id, sequence),
-  UNIQUE (kitchen_id, id)
+  -- The size of the write as JSON, which bounds a pull page.
+  byte_count integer NOT NULL,
+  PRIMARY KEY (kitchen_id, sequence)
 );
 
-CREATE INDEX record_versions_record_index ON record_versions (kitchen_id, record_id);
-CREATE INDEX record_versions_staff_index ON record_versions (kitchen_id) WHERE table_name = 'staff';
+-- These two do not start with kitchen_id. With statistics that predate a kitchen, the planner rates
+-- all such indexes alike, and may scan the kitchen's whole history in the wrong one.
+CREATE UNIQUE INDEX record_versions_write_index ON record_versions (id, kitchen_id);
+CREATE INDEX record_versions_record_index ON record_versions (record_id);
+
+CREATE INDEX record_versions_staff_index ON record_versions (kitchen_id, sequence)
+WHERE table_name = 'staff';
 
 CREATE FUNCTION reject_record_version_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

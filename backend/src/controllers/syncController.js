@@ -4,13 +4,13 @@ export function createSyncController({ pool }) {
   return {
     async pushWrites(request, response) {
       const { session, input } = response.locals;
-      const results = await syncService.pushWrites(pool, session.kitchenId, input.writes);
+      const results = await syncService.pushWrites(pool, session, input.writes);
       response.json({ results });
     },
 
     async pullWrites(request, response) {
       const { session, input } = response.locals;
-      response.json(await syncService.pullWrites(pool, session.kitchenId, input.since));
+      response.json(await syncService.pullWrites(pool, session, input.since));
     },
   };
 }

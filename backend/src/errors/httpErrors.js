@@ -24,3 +24,16 @@ export class StateConflictError extends HttpError {
     super(409, code, message);
   }
 }
+
+export class NotFoundError extends HttpError {
+  constructor(message) {
+    super(404, 'not_found', message);
+  }
+}
+
+export class UnavailableError extends HttpError {
+  constructor(code, message, cause) {
+    super(503, code, message);
+    this.cause = cause;
+  }
+}

@@ -1,4 +1,4 @@
-import { HttpError } from '../errors/httpErrors.js';
+import { HttpError, NotFoundError } from '../errors/httpErrors.js';
 
 function convertToHttpError(error) {
   if (error instanceof HttpError) return error;
@@ -13,14 +13,13 @@ function convertToHttpError(error) {
 }
 
 export function handleUnknownRoute(request) {
-  throw new HttpError(404, 'not_found', `no route matches ${request.method} ${request.path}`);
+  throw new NotFoundError(`no route matches ${request.method} ${request.path}`);
 }
 
-export function handleError(logger) {
-  return (error, request, response, next) => {
-    if (response.headersSent) return next(error);
-    const { status, code, message } = convertToHttpError(error);
-    if (status >= 500) logger.error({ stack: error.stack }, 'request failed');
-    response.status(status).json({ error: { code, message } });
-  };
+export function handleError(error, request, response, next) {
+  if (response.headersSent) return next(error);
+  const { status, code, message } = convertToHttpError(error);
+  // pino-http adds `response.err` to the request's log line.
+  if (status >= 500) response.err = error;
+  response.status(status).json({ error: { code, message } });
 }

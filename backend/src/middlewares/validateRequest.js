@@ -1,4 +1,7 @@
+import express from 'express';
 import { InvalidRequestError } from '../errors/httpErrors.js';
+
+const DEFAULT_MAX_BODY_BYTES = 100 * 1024;
 
 /** Validates `request[source]` ('body', 'query' or 'params') into `response.locals.input`. */
 export function validateRequest(source, schema) {
@@ -9,4 +12,9 @@ export function validateRequest(source, schema) {
     response.locals.input = value;
     next();
   };
+}
+
+/** Parses a JSON body of at most `maxBodyBytes`, and validates it into `response.locals.input`. */
+export function validateJsonBody(schema, maxBodyBytes = DEFAULT_MAX_BODY_BYTES) {
+  return [express.json({ limit: maxBodyBytes }), validateRequest('body', schema)];
 }

@@ -1,5 +1,6 @@
 const SELECT_KITCHEN = `
-  SELECT id, owner_user_id, plan, trial_ends_at, last_sequence FROM kitchens WHERE id = $1`;
+  SELECT id, owner_user_id, plan, trial_ends_at, last_sequence, token_version
+  FROM kitchens WHERE id = $1`;
 
 function mapKitchenRow(row) {
   return {
@@ -8,6 +9,7 @@ function mapKitchenRow(row) {
     plan: row.plan,
     trialEndsAt: row.trial_ends_at.toISOString(),
     lastSequence: row.last_sequence,
+    tokenVersion: row.token_version,
   };
 }
 
@@ -20,4 +22,9 @@ export async function findKitchen(database, kitchenId) {
 export async function lockKitchen(client, kitchenId) {
   const { rows } = await client.query(`${SELECT_KITCHEN} FOR UPDATE`, [kitchenId]);
   return rows.map(mapKitchenRow)[0];
+}
+
+export async function updatePlan(database, kitchenId, { plan, trialEndsAt }) {
+  const sql = 'UPDATE kitchens SET plan = $2, trial_ends_at = $3 WHERE id = $1';
+  await database.query(sql, [kitchenId, plan, trialEndsAt]);
 }

@@ -1,0 +1,3 @@
+import Joi from 'joi';
+
+export const purchaseBodySchema = Joi.object({ receipt: Joi.string().required() });
