@@ -1,1 +1,11 @@
-export {};
+export {
+  getMissingSuggestions,
+  getMissingTaskSuggestions,
+  searchEquipmentSuggestions,
+  searchTaskSuggestions,
+} from './catalogue.js';
+export { getDefaultDayStartTime, getDefaultReminders } from './openingHours.js';
+export { buildDefaultReminderWrites } from './presetWrites.js';
+export * from './setupDraft.js';
+export { buildSetupWrites } from './setupWrites.js';
+export { buildSuggestionWrites } from './suggestionWrites.js';

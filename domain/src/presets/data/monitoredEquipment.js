@@ -1,0 +1,123 @@
+/** Equipment with a temperature log. `taskKeys` are the preset keys of its cleaning tasks. */
+export const MONITORED_EQUIPMENT = [
+  {
+    presetKey: 'fridge',
+    kind: 'fridge',
+    name: { en: 'Fridge', tr: 'Buzdolabı' },
+    taskKeys: ['fridges', 'condensers'],
+  },
+  {
+    presetKey: 'raw_fridge',
+    kind: 'fridge',
+    name: { en: 'Raw meat fridge', tr: 'Çiğ et dolabı' },
+    taskKeys: ['fridges', 'condensers'],
+  },
+  {
+    presetKey: 'salad_fridge',
+    kind: 'fridge',
+    name: { en: 'Salad fridge', tr: 'Salata dolabı' },
+    taskKeys: ['fridges', 'condensers'],
+  },
+  {
+    presetKey: 'line_fridge',
+    kind: 'fridge',
+    name: { en: 'Line fridge', tr: 'Tezgâh altı buzdolabı' },
+    taskKeys: ['fridges', 'condensers'],
+  },
+  {
+    presetKey: 'milk_fridge',
+    kind: 'fridge',
+    name: { en: 'Milk fridge', tr: 'Süt dolabı' },
+    taskKeys: ['fridges', 'condensers'],
+  },
+  {
+    presetKey: 'fish_fridge',
+    kind: 'fridge',
+    name: { en: 'Fish fridge', tr: 'Balık dolabı' },
+    taskKeys: ['fridges', 'condensers'],
+  },
+  {
+    presetKey: 'dessert_fridge',
+    kind: 'fridge',
+    name: { en: 'Dessert fridge', tr: 'Tatlı dolabı' },
+    taskKeys: ['fridges', 'condensers'],
+  },
+  {
+    presetKey: 'drinks_fridge',
+    kind: 'fridge',
+    name: { en: 'Drinks fridge', tr: 'İçecek dolabı' },
+    taskKeys: ['fridges', 'condensers'],
+  },
+  {
+    presetKey: 'walk_in_fridge',
+    kind: 'fridge',
+    name: { en: 'Walk-in fridge', tr: 'Soğuk oda' },
+    taskKeys: ['walk_in'],
+  },
+  {
+    presetKey: 'display_chiller',
+    kind: 'fridge',
+    name: { en: 'Display chiller', tr: 'Soğuk teşhir dolabı' },
+    taskKeys: ['chilled_display', 'condensers'],
+  },
+  {
+    presetKey: 'topping_chiller',
+    kind: 'fridge',
+    name: { en: 'Pizza topping chiller', tr: 'Pizza hazırlık dolabı' },
+    taskKeys: ['chilled_display', 'fridges'],
+  },
+  {
+    presetKey: 'freezer',
+    kind: 'freezer',
+    name: { en: 'Freezer', tr: 'Derin dondurucu' },
+    taskKeys: ['freezer_defrost', 'condensers'],
+  },
+  {
+    presetKey: 'chest_freezer',
+    kind: 'freezer',
+    name: { en: 'Chest freezer', tr: 'Sandık tipi dondurucu' },
+    taskKeys: ['freezer_defrost'],
+  },
+  {
+    presetKey: 'ice_cream_freezer',
+    kind: 'freezer',
+    name: { en: 'Ice cream freezer', tr: 'Dondurma dolabı' },
+    taskKeys: ['freezer_defrost'],
+  },
+  {
+    presetKey: 'walk_in_freezer',
+    kind: 'freezer',
+    name: { en: 'Walk-in freezer', tr: 'Donuk muhafaza odası' },
+    taskKeys: ['freezer_defrost'],
+  },
+  {
+    presetKey: 'hot_hold',
+    kind: 'hot_hold',
+    name: { en: 'Hot-hold cabinet', tr: 'Sıcak tutma dolabı' },
+    taskKeys: ['hot_hold'],
+  },
+  {
+    presetKey: 'bain_marie',
+    kind: 'hot_hold',
+    name: { en: 'Bain-marie', tr: 'Benmari' },
+    taskKeys: ['hot_hold'],
+  },
+  {
+    presetKey: 'heated_display',
+    kind: 'hot_hold',
+    name: { en: 'Heated display', tr: 'Sıcak teşhir ünitesi' },
+    taskKeys: ['hot_hold'],
+  },
+  {
+    presetKey: 'soup_kettle',
+    kind: 'hot_hold',
+    name: { en: 'Soup kettle', tr: 'Çorba kazanı' },
+    taskKeys: ['soup_kettle'],
+  },
+  {
+    presetKey: 'hot_pass',
+    kind: 'hot_hold',
+    name: { en: 'Hot pass', tr: 'Sıcak yemek çıkış tezgâhı' },
+    taskKeys: ['pass'],
+  },
+];
