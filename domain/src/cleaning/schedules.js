@@ -4,9 +4,13 @@ import { getPayloadBefore } from '../records/versions.js';
 import { getBusinessDate } from '../time/businessDate.js';
 import { addDays } from '../time/calendar.js';
 
-/** Returns a memoized `isOpenDate(date)`, to share between the tasks of one computation. */
+// Open dates depend only on the undated records, so a new daily log keeps the cache valid.
+const openDateCaches = new WeakMap();
+
+/** Returns a memoized `isOpenDate(date)`. */
 export function createOpenDatePredicate(recordSet) {
-  const cache = new Map();
+  if (!openDateCaches.has(recordSet.undated)) openDateCaches.set(recordSet.undated, new Map());
+  const cache = openDateCaches.get(recordSet.undated);
   return (date) => {
     if (!cache.has(date)) cache.set(date, isKitchenOpen(recordSet, date));
     return cache.get(date);
