@@ -77,6 +77,14 @@ const reviewAnswer = Joi.object({
   note: fields.optionalNote,
 });
 
+const repeatedProblem = Joi.object({
+  type: fields.code.required(),
+  key: fields.code.required(),
+  count: Joi.number().integer().min(1).required(),
+  name: fields.optionalNote,
+  translations: fields.translations,
+});
+
 const keysByTable = {
   temperatureReadings: {
     equipmentId: fields.uuid.required(),
@@ -140,6 +148,10 @@ const keysByTable = {
     answers: Joi.array().items(reviewAnswer).required(),
     problems: fields.optionalBody,
     actions: fields.optionalBody,
+    // The findings at the time of signing.
+    openFlagCount: Joi.number().integer().min(0),
+    repeatedProblemCount: Joi.number().integer().min(0),
+    repeatedProblems: Joi.array().items(repeatedProblem),
     translations: fields.translations,
   },
   openDateOverrides: {

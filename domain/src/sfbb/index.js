@@ -6,8 +6,10 @@ export {
   isDiaryEntryLate,
 } from './diary.js';
 export * from './dueTimes.js';
+export * from './nextUp.js';
 export * from './probeChecks.js';
 export * from './readConfirmations.js';
+export * from './reviews.js';
 export * from './reviewSchedule.js';
 export {
   buildSafeMethodChanges,

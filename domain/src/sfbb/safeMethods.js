@@ -1,12 +1,17 @@
 import { getRecords } from '../records/queries.js';
 import { getNextSortIndex } from '../records/writeBuilders.js';
 import { LANGUAGES } from '../text.js';
-import { buildBilingualFields, getBilingualText, getLocalizedText } from '../translations.js';
+import {
+  buildBilingualFields,
+  getBilingualText,
+  getLocalizedText,
+  getOtherLanguage,
+} from '../translations.js';
 
 const TEXT_FIELDS = ['title', 'body', 'correctiveGuidance', 'localProcedure'];
 
-// The required space keeps the sign of "-18°C" and the integer part of "1.5 hours".
-const LIST_MARKER = /^(?:[-*•]|\d{1,2}[.)])\s+/;
+// A hyphen before a temperature is a minus sign, as in "-18°C" and "- 18 C".
+const LIST_MARKER = /^(?:-(?!\s*[\d.,]+\s*(?:°|C\b))|[*•]|\d{1,2}[.)])\s+/i;
 
 /**
  * Splits `body` into `{ point, reason }` items. A blank line or a list marker starts a point, and
@@ -52,12 +57,18 @@ export function getSafeMethodTexts(method, language) {
   );
 }
 
+/** Moves text that exists only in the other language to `language`, so that it is not dropped. */
+function promoteOnlyText(text, language) {
+  if (text[language]?.trim()) return text;
+  return { [language]: text[getOtherLanguage(language)] };
+}
+
 function buildReviewedFields(method, { texts, language, staffId, now }) {
-  return {
-    ...buildBilingualFields({ ...getSafeMethodTexts(method, language), ...texts }, language),
-    reviewedBy: staffId,
-    reviewedAt: now,
-  };
+  const allTexts = { ...getSafeMethodTexts(method, language), ...texts };
+  const textsByField = Object.fromEntries(
+    TEXT_FIELDS.map((field) => [field, promoteOnlyText(allTexts[field], language)]),
+  );
+  return { ...buildBilingualFields(textsByField, language), reviewedBy: staffId, reviewedAt: now };
 }
 
 /**

@@ -2,9 +2,8 @@
 // bilingual `NOT_APPLICABLE_SUGGESTIONS`.
 
 import { CHECK_PHASES } from '../codes.js';
-import { getConfigurationOnDate } from '../kitchen.js';
 import { getPercentage } from '../percentage.js';
-import { getDayRecords, getPeriodRecords, getRecord, getRecords } from '../records/queries.js';
+import { getAllRecords, getDayRecords, getPeriodRecords, getRecords } from '../records/queries.js';
 import { getTextError, TEXT_LIMITS } from '../text.js';
 import { buildBilingualFields, getBilingualText } from '../translations.js';
 import { getDueTimes } from './dueTimes.js';
@@ -63,12 +62,13 @@ export function getDaySignoff(recordSet, businessDate, phase) {
   return signoffs.find((signoff) => signoff.phase === phase) ?? null;
 }
 
-// An item created after the due time does not count, so an afternoon Setup has no opening gap.
+// The items in force at the due time decide, so an afternoon Setup has no opening gap, and deleting
+// the items afterwards does not remove one.
 function hadDueItems(recordSet, businessDate, phase) {
   const dueAt = getDueTimes(recordSet, businessDate)[phase];
-  return getConfigurationOnDate(recordSet, 'checkItems', businessDate)
-    .filter((item) => item.phase === phase)
-    .some(({ id }) => getRecord(recordSet, 'checkItems', id).meta.timestamp <= dueAt);
+  return getAllRecords(recordSet, 'checkItems')
+    .map(({ meta }) => meta.versions.findLast(({ createdAt }) => createdAt <= dueAt)?.payload)
+    .some((item) => item?.phase === phase && !item.archived);
 }
 
 function countSignoffs(duePhases) {

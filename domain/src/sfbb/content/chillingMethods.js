@@ -103,7 +103,7 @@ Pişirmeden önce içinde buz kalıp kalmadığına bakın. Tavuğun butları ra
   },
   {
     key: 'freezing',
-    title: { en: 'Freezing', tr: 'Dondurma' },
+    title: { en: 'Freezing', tr: 'Gıdaları dondurma' },
     body: {
       en: `Keep freezers at −18°C or colder, and put frozen deliveries away first.
 Bacteria start to grow again when food softens.

@@ -9,7 +9,7 @@ Heat needs time to kill bacteria. 80°C for 6 seconds, 65°C for 10 minutes or 6
 Cook chicken, pork, burgers, sausages, liver and rolled joints until no pink is left.
 These can have bacteria right in the middle.
 
-Of meats, only whole cuts of beef or lamb may be rare. Sear them on every side.
+Meat can be rare only if it is a whole cut of beef or lamb. Sear it on every side.
 On a whole cut, the bacteria are on the surface.
 
 Heat the oven or grill first. Turn meat, and stir soups and sauces until they bubble.

@@ -113,7 +113,7 @@ Sıçrayan su, bakterileri evyeye, musluklara ve yakındaki gıdalara taşır.`,
     },
     correctiveGuidance: {
       en: 'If raw food may have touched food that is ready to eat, throw that food away. Clean, disinfect and dry the tools and surfaces involved.',
-      tr: 'Çiğ gıda tüketime hazır gıdaya değmiş olabilirse o gıdayı atın. İlgili aletleri ve yüzeyleri temizleyin, dezenfekte edin ve kurutun.',
+      tr: 'Çiğ gıdanın değdiğinden şüphelendiğiniz tüketime hazır gıdayı atın. İlgili aletleri ve yüzeyleri temizleyin, dezenfekte edin ve kurutun.',
     },
   },
   {
