@@ -55,3 +55,7 @@ $$;
 CREATE TRIGGER record_versions_append_only
 BEFORE UPDATE OR DELETE ON record_versions
 FOR EACH ROW EXECUTE FUNCTION reject_record_version_change();
+
+CREATE TRIGGER record_versions_no_truncate
+BEFORE TRUNCATE ON record_versions
+FOR EACH STATEMENT EXECUTE FUNCTION reject_record_version_change();

@@ -21,7 +21,7 @@ function createDomainRule(getError) {
   };
 }
 
-// UTF-8 encodes every lone surrogate alike, so two different passwords would have one hash.
+// UTF-8 encodes every lone surrogate alike, so two different secrets would have one hash.
 function rejectUnstorableCharacters(text, helpers) {
   if (removeUnstorableCharacters(text) === text) return text;
   return helpers.message('{#label} contains a NUL character or a lone surrogate');
@@ -31,13 +31,13 @@ const email = Joi.string()
   .custom(createDomainRule(getEmailError))
   .custom(normalizeEmail)
   .required();
-const password = Joi.string().custom(rejectUnstorableCharacters).required();
-const newPassword = password.custom(createDomainRule(getPasswordError));
-const token = Joi.string().trim().required();
+const secret = Joi.string().custom(rejectUnstorableCharacters).required();
+const newPassword = secret.custom(createDomainRule(getPasswordError));
+const token = secret.trim();
 const language = Joi.string().valid(...LANGUAGES);
 
 export const registerBodySchema = Joi.object({ email, password: newPassword, language });
-export const loginBodySchema = Joi.object({ email, password });
+export const loginBodySchema = Joi.object({ email, password: secret });
 export const magicLinkBodySchema = Joi.object({ email, language });
 export const verifyLinkBodySchema = Joi.object({ token });
 export const refreshTokenBodySchema = Joi.object({ refreshToken: token });
