@@ -31,6 +31,10 @@ async function saveFile(file, bytes) {
   const partialFile = new File(directory, `${file.fileKey}.partial`);
   try {
     partialFile.write(new Uint8Array(bytes));
+    // Android writes with one FileChannel.write, which can stop short on a full disk.
+    if (partialFile.size !== bytes.byteLength) {
+      throw new Error(`Wrote ${partialFile.size} of ${bytes.byteLength} bytes`);
+    }
     partialFile.moveSync(getStoredFile(file), { overwrite: true });
   } catch (error) {
     if (partialFile.exists) partialFile.delete();
