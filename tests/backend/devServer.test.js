@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import { printingMailer } from '../../dev/backend/printingMailer.js';
 import { seedKitchen } from '../../dev/backend/seedKitchen.js';
+import { DEMO_LOGIN } from '../../dev/demo/demoLogin.js';
 import { createTestKitchen } from '../support/testKitchen.js';
 import { createUniqueEmail, startTestServer, TEST_PASSWORD } from '../support/testServer.js';
 import {
@@ -12,6 +13,7 @@ import {
   signInWithLink,
   signInWithPassword,
 } from './support/apiClient.js';
+import { spawnScript } from './support/childProcess.js';
 
 const server = await startTestServer();
 after(server.stop);
@@ -73,4 +75,11 @@ test('printingMailer prints a sign-in link for the browser', async (testContext)
     text: 'Open http://api.test/links/sign-in?token=abc&language=en',
   });
   assert.match(mock.calls[0].arguments[0], /http:\/\/localhost:8081\/sign-in\?token=abc$/);
+});
+
+test('the dev entry accepts the test login', async (testContext) => {
+  const env = { DATABASE_URL: server.database.databaseUrl, PORT: '0' };
+  const script = spawnScript(testContext, 'dev/backend/index.js', env);
+  const [url] = await script.waitForOutput(/http:\/\/localhost:\d+/);
+  assert.equal((await signInWithPassword({ url }, DEMO_LOGIN)).status, 200);
 });

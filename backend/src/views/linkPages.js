@@ -41,6 +41,7 @@ export function renderConfirmationPage({ language, email, token, hasError = fals
 <form method="post">
 <input type="hidden" name="token" value="${escapeHtml(token)}">
 <input type="hidden" name="language" value="${language}">
+<input hidden autocomplete="username" value="${escapeHtml(email)}">
 <label for="password">${strings.passwordLabel}</label>
 <input id="password" name="password" type="password" autocomplete="current-password" required
   aria-invalid="${hasError}" aria-describedby="password-error">
