@@ -6,6 +6,7 @@ export * from './flags.js';
 export * from './kitchen.js';
 export * from './logEntries.js';
 export * from './percentage.js';
+export * from './phoneNumbers.js';
 export * from './plans.js';
 export * from './records/queries.js';
 export * from './records/recordSet.js';

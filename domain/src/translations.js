@@ -21,7 +21,7 @@ export function getBilingualText(payload, field, language) {
 }
 
 /**
- * Converts `{ [field]: { en, tr } }` to payload fields. The plain field holds the `language` text.
+ * Converts `{ [field]: { en, tr } }` to payload fields. The plain field prefers the `language` text.
  * `translations` holds the fields that have both languages, and is null when none has.
  */
 export function buildBilingualFields(textsByField, language = 'en') {
@@ -29,7 +29,7 @@ export function buildBilingualFields(textsByField, language = 'en') {
   const translations = { en: {}, tr: {} };
   for (const [field, { en = '', tr = '' }] of Object.entries(textsByField)) {
     const text = { en: en.trim(), tr: tr.trim() };
-    fields[field] = text[language];
+    fields[field] = text[language] || text[getOtherLanguage(language)];
     if (text.en && text.tr) {
       translations.en[field] = text.en;
       translations.tr[field] = text.tr;

@@ -3,7 +3,9 @@ import {
   addWrites,
   buildCorrectionWrite,
   buildCreateWrite,
+  buildSetupWrites,
   buildUpdateWrite,
+  createSetupDraft,
   EMPTY_RECORD_SET,
   evaluateBatch,
   findRecord,
@@ -22,11 +24,13 @@ export const OWNER_PIN = '1234';
  * Builds a kitchen's history, one write at a time, with the owner Elif already set up. Each write
  * passes the server's checks or throws. Each method returns the resulting record and takes the
  * options `{ now, staffId }`; `now` defaults to the last time given and `staffId` to the owner.
+ * With `preset` (a kitchen type) it starts with all that Setup writes, otherwise with nothing else.
  */
 export function createTestKitchen({
   createdAt = '2027-01-01T09:00:00.000Z',
   kitchenId = randomUUID(),
   ownerUserId = randomUUID(),
+  preset,
   ...kitchenFields
 } = {}) {
   const writes = [];
@@ -106,16 +110,18 @@ export function createTestKitchen({
     return createRecord('correctiveActions', { ...defaults, ...fields }, options);
   }
 
-  createRecord('kitchens', {
-    ...KITCHEN_DEFAULTS,
-    id: kitchenId,
-    name: 'Harbour Grill',
-    type: 'takeaway',
-    ownerUserId,
-    createdAt,
-    ...kitchenFields,
-  });
-  const owner = addStaff({ id: ownerUserId, name: 'Elif', role: 'manager', pin: OWNER_PIN });
+  const name = 'Harbour Grill';
+  if (preset) {
+    const { locale: language = 'en', ...draftFields } = kitchenFields;
+    const draft = { ...createSetupDraft(preset), name, ownerName: 'Elif', ...draftFields };
+    const setup = { recordSet, kitchenId, ownerUserId, language, draft, pin: OWNER_PIN };
+    appendWrites(buildSetupWrites(createContext(), setup));
+  } else {
+    const fields = { ...KITCHEN_DEFAULTS, name, type: 'takeaway', ...kitchenFields };
+    createRecord('kitchens', { ...fields, id: kitchenId, ownerUserId, createdAt });
+    addStaff({ id: ownerUserId, name: 'Elif', role: 'manager', pin: OWNER_PIN });
+  }
+  const owner = findRecord(recordSet, { table: 'staff', recordId: ownerUserId });
 
   return {
     kitchenId,

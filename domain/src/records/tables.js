@@ -48,7 +48,7 @@ const IDENTITY_FIELDS = {
   coolingCompletions: ['logId'],
   diaryEntries: ['type'],
   corrections: ['targetTable', 'targetId'],
-  readConfirmations: ['methodId', 'version'],
+  readConfirmations: ['methodId', 'version', 'methodWriteId'],
   openDateOverrides: ['date'],
 };
 

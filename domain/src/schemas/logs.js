@@ -141,7 +141,12 @@ const keysByTable = {
     translations: fields.translations,
     voided: Joi.forbidden(),
   },
-  readConfirmations: { methodId: fields.uuid.required(), version: fields.versionNumber.required() },
+  readConfirmations: {
+    methodId: fields.uuid.required(),
+    version: fields.versionNumber.required(),
+    // The write that was read: two offline edits can produce the same `version`.
+    methodWriteId: fields.uuid,
+  },
   periodicReviews: {
     fromDate: fields.date.required(),
     toDate: fields.date.required(),

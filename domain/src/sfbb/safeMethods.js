@@ -1,12 +1,7 @@
 import { getRecords } from '../records/queries.js';
 import { getNextSortIndex } from '../records/writeBuilders.js';
 import { LANGUAGES } from '../text.js';
-import {
-  buildBilingualFields,
-  getBilingualText,
-  getLocalizedText,
-  getOtherLanguage,
-} from '../translations.js';
+import { buildBilingualFields, getBilingualText, getLocalizedText } from '../translations.js';
 
 const TEXT_FIELDS = ['title', 'body', 'correctiveGuidance', 'localProcedure'];
 
@@ -57,17 +52,9 @@ export function getSafeMethodTexts(method, language) {
   );
 }
 
-/** Moves text that exists only in the other language to `language`, so that it is not dropped. */
-function promoteOnlyText(text, language) {
-  if (text[language]?.trim()) return text;
-  return { [language]: text[getOtherLanguage(language)] };
-}
-
 function buildReviewedFields(method, { texts, language, staffId, now }) {
   const allTexts = { ...getSafeMethodTexts(method, language), ...texts };
-  const textsByField = Object.fromEntries(
-    TEXT_FIELDS.map((field) => [field, promoteOnlyText(allTexts[field], language)]),
-  );
+  const textsByField = Object.fromEntries(TEXT_FIELDS.map((field) => [field, allTexts[field]]));
   return { ...buildBilingualFields(textsByField, language), reviewedBy: staffId, reviewedAt: now };
 }
 
