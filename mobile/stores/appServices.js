@@ -1,0 +1,23 @@
+import { createHttpClient } from '../api/httpClient.js';
+import { createClockStore } from './clockStore.js';
+import { createPreferenceStore } from './preferenceStore.js';
+import { createSessionStore } from './sessionStore.js';
+
+function getSystemTime() {
+  return new Date().toISOString();
+}
+
+/** Builds the stores that exist whether or not an owner is signed in. */
+export function createAppServices({ adapters, apiUrl, getNow = getSystemTime }) {
+  const { httpAdapter, secureStore, storage } = adapters;
+  const httpClient = createHttpClient({ apiUrl, httpAdapter });
+  const sessionStore = createSessionStore({ httpClient, secureStore, getNow });
+  const preferenceStore = createPreferenceStore({ storage });
+  const clockStore = createClockStore({ getNow });
+
+  async function loadApp() {
+    await Promise.all([sessionStore.loadSession(), preferenceStore.loadPreferences()]);
+  }
+
+  return { adapters, getNow, httpClient, sessionStore, preferenceStore, clockStore, loadApp };
+}

@@ -1,0 +1,90 @@
+import { createStore } from 'zustand/vanilla';
+import { getRetryDelayMs } from '../sync/retryDelay.js';
+import { runSync } from '../sync/runSync.js';
+
+const POLL_INTERVAL_MS = 60_000;
+
+/** Schedules syncs, one at a time, and holds their status. `error` is the last sync's failure. */
+export function createSyncStore({ client, ...dependencies }) {
+  const store = createStore(() => ({
+    isSyncing: false,
+    error: null,
+    failureCount: 0,
+    pulledWriteCount: 0,
+  }));
+  const { getState, setState } = store;
+
+  // Null while sync is stopped.
+  let abortController = null;
+  let runningSync = null;
+  let isSyncRequested = false;
+  let timerId;
+
+  function countPulledWrites(page) {
+    setState({ pulledWriteCount: getState().pulledWriteCount + page.writes.length });
+  }
+
+  async function attemptSync(signal) {
+    try {
+      await runSync({
+        ...dependencies,
+        client: { sendRequest: (config) => client.sendRequest({ ...config, signal }) },
+        onPagePulled: countPulledWrites,
+      });
+      setState({ error: null, failureCount: 0 });
+    } catch (error) {
+      setState({ error, failureCount: getState().failureCount + 1 });
+    }
+  }
+
+  function scheduleNextSync() {
+    const { failureCount } = getState();
+    const delayMs =
+      failureCount > 0 ? getRetryDelayMs(failureCount, Math.random()) : POLL_INTERVAL_MS;
+    timerId = setTimeout(syncNow, delayMs);
+  }
+
+  async function runRequestedSyncs() {
+    clearTimeout(timerId);
+    setState({ isSyncing: true });
+    while (isSyncRequested && abortController) {
+      isSyncRequested = false;
+      await attemptSync(abortController.signal);
+    }
+    runningSync = null;
+    if (abortController) scheduleNextSync();
+    setState({ isSyncing: false });
+  }
+
+  /** Resolves when a sync that started after this call has ended. Never rejects: see `error`. */
+  async function syncNow() {
+    if (!abortController) return;
+    isSyncRequested = true;
+    runningSync ??= runRequestedSyncs();
+    await runningSync;
+  }
+
+  return {
+    ...store,
+    syncNow,
+
+    /** Syncs now, unless a retry is already waiting for its backoff delay. */
+    requestSync() {
+      const { failureCount, isSyncing } = getState();
+      if (failureCount === 0 || isSyncing) syncNow();
+    },
+
+    startSync() {
+      abortController ??= new AbortController();
+      return syncNow();
+    },
+
+    /** Aborts the running request, and resolves when sync no longer touches storage. */
+    async stopSync() {
+      clearTimeout(timerId);
+      abortController?.abort();
+      abortController = null;
+      await runningSync;
+    },
+  };
+}
