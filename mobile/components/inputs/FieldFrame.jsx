@@ -1,0 +1,48 @@
+import { useContext, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { SPACING } from '@/constants/sizes';
+import { RevealViewContext } from '@/contexts/LayoutContexts';
+import { getValidationMessage } from '@/i18n/errorMessages';
+
+/** Wraps an input with its `label`, and its `error` or `hint`. It keeps itself in sight. */
+export function FieldFrame({ label, hint, error, isFocused = false, style, children }) {
+  const { t } = useTranslation();
+  const revealView = useContext(RevealViewContext);
+  const viewRef = useRef(null);
+  const hasError = Boolean(error);
+
+  useEffect(() => {
+    if (hasError) revealView?.(viewRef.current);
+  }, [hasError, revealView]);
+
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      revealView?.(viewRef.current),
+    );
+    return () => subscription.remove();
+  }, [isFocused, revealView]);
+
+  return (
+    <View ref={viewRef} collapsable={false} style={[styles.frame, style]}>
+      {Boolean(label) && <AppText variant="subtitle">{label}</AppText>}
+      {children}
+      {hasError && (
+        <AppText role="alert" aria-live="polite" variant="caption" color="error">
+          {getValidationMessage(t, error)}
+        </AppText>
+      )}
+      {!hasError && Boolean(hint) && (
+        <AppText variant="caption" color="secondaryText">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { gap: SPACING.xs + 2 },
+});

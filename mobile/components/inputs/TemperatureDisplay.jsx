@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { IconAction } from '@/components/buttons/IconAction';
+import { AppText } from '@/components/common/AppText';
+import { TEXT_STYLES, TOUCH_TARGET_SIZE } from '@/constants/sizes';
+
+/**
+ * The large readout above a `TemperatureKeypad`. An invisible input covers it and takes a hardware
+ * keyboard or a paste, without opening the system keypad. Enter calls `onSubmit`.
+ */
+export function TemperatureDisplay({ value, onChange, onSubmit, color = 'text' }) {
+  const { t } = useTranslation();
+  const hasUnit = /[°℃]/.test(value);
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.readout}>
+        <AppText
+          aria-hidden
+          variant="display"
+          color={color}
+          align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.2}
+        >
+          {value || (
+            <AppText variant="display" color="border">
+              _
+            </AppText>
+          )}
+          {!hasUnit && (
+            <AppText variant="key" color="secondaryText" style={styles.unit}>
+              °C
+            </AppText>
+          )}
+        </AppText>
+        <TextInput
+          accessibilityLabel={t('common.keypad.temperature')}
+          value={value}
+          onChangeText={onChange}
+          onSubmitEditing={() => onSubmit()}
+          submitBehavior="submit"
+          showSoftInputOnFocus={false}
+          autoFocus
+          autoCorrect={false}
+          caretHidden
+          style={styles.input}
+        />
+      </View>
+      <IconAction
+        icon="backspace-outline"
+        size="lg"
+        color="secondaryText"
+        label={t('common.keypad.delete')}
+        onPress={() => onChange(value.slice(0, -1))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    paddingLeft: TOUCH_TARGET_SIZE,
+  },
+  readout: { flex: 1 },
+  unit: { lineHeight: TEXT_STYLES.display.lineHeight },
+  // iOS sends no touches, and so no paste menu, to a view with an opacity of 0.01 or less.
+  input: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    color: 'transparent',
+    opacity: 0.02,
+    outlineWidth: 0,
+  },
+});
