@@ -1,0 +1,36 @@
+import { useEffect } from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { TranslationProvider } from '@/contexts/TranslationProvider';
+import { useKitchen } from '@/hooks/store/useRecords';
+import { useBackHandler } from '@/hooks/useBackHandler';
+import { useColors } from '@/hooks/useColors';
+import { ScreenStack } from '@/navigation/ScreenStack';
+import { LOCK_SCREENS } from '@/screens/lock/routes';
+
+// Back handlers run newest first. This one mounts before the lock's own stack, so it gets only the
+// presses that would otherwise reach the covered screens.
+function BackBarrier() {
+  useBackHandler(() => {
+    BackHandler.exitApp();
+    return true;
+  });
+  return null;
+}
+
+export function LockOverlay() {
+  const colors = useColors();
+  const { locale } = useKitchen();
+
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  return (
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
+      <BackBarrier />
+      <TranslationProvider language={locale}>
+        <ScreenStack screens={LOCK_SCREENS} />
+      </TranslationProvider>
+    </View>
+  );
+}

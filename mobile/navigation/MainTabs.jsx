@@ -1,0 +1,25 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { TabBar } from '@/navigation/TabBar';
+import { CleaningScreen } from '@/screens/cleaning/CleaningScreen';
+import { DiaryScreen } from '@/screens/diary/DiaryScreen';
+import { HomeScreen } from '@/screens/home/HomeScreen';
+import { MoreScreen } from '@/screens/more/MoreScreen';
+import { TemperaturesScreen } from '@/screens/temperatures/TemperaturesScreen';
+
+const Tabs = createBottomTabNavigator();
+
+function renderTabBar(props) {
+  return <TabBar {...props} />;
+}
+
+export function MainTabs() {
+  return (
+    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Temperatures" component={TemperaturesScreen} />
+      <Tabs.Screen name="Cleaning" component={CleaningScreen} />
+      <Tabs.Screen name="Diary" component={DiaryScreen} />
+      <Tabs.Screen name="More" component={MoreScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,3 @@
+import { InspectionScreen } from '@/screens/inspection/InspectionScreen';
+
+export const INSPECTION_SCREENS = { Inspection: InspectionScreen };

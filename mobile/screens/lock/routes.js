@@ -1,0 +1,3 @@
+import { PinLockScreen } from '@/screens/lock/PinLockScreen';
+
+export const LOCK_SCREENS = { PinLock: PinLockScreen };
