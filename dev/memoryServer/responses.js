@@ -1,0 +1,3 @@
+export function createErrorResponse(status, code) {
+  return { status, data: { error: { code, message: `request failed with code ${code}` } } };
+}
