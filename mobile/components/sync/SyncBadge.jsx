@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Touchable } from '@/components/buttons/Touchable';
+import { StatusBadge } from '@/components/common/StatusBadge';
+import { getSyncBadge } from '@/components/sync/syncBadges';
+import { RADIUS } from '@/constants/sizes';
+import { useUnsyncedItems } from '@/hooks/store/useSync';
+
+/** Counts unsynced writes and uploads, and opens Sync. It renders nothing when there are none. */
+export function SyncBadge() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const badge = getSyncBadge(t, useUnsyncedItems());
+  if (!badge) return null;
+  return (
+    <Touchable onPress={() => navigation.navigate('Sync')} style={styles.target}>
+      <StatusBadge {...badge} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { justifyContent: 'center', borderRadius: RADIUS.md },
+});
