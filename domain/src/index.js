@@ -8,6 +8,7 @@ export * from './logEntries.js';
 export * from './percentage.js';
 export * from './phoneNumbers.js';
 export * from './plans.js';
+export * from './records/changes.js';
 export * from './records/queries.js';
 export * from './records/recordSet.js';
 export * from './records/tables.js';

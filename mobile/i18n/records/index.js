@@ -1,0 +1,11 @@
+// The display text of a record or write of any table. Each function takes the context
+// `{ t, formatters, recordSet }`. Reports import this module in Node, so it uses no React.
+
+export {
+  describeRecord,
+  getRecordContent,
+  listChangedFields,
+  listRecordFields,
+} from './descriptions.js';
+export { listHistoryEntries, listRecordMarkers } from './history.js';
+export { getStaffName, joinParts } from './values.js';
