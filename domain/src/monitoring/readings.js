@@ -1,5 +1,5 @@
 import { getPeriodRecords } from '../records/queries.js';
-import { isTemperatureInRange } from '../temperature.js';
+import { isTemperatureInRange, parseTemperature } from '../temperature.js';
 import { addDays } from '../time/calendar.js';
 
 // Outside these ranges a missing sign, point or digit is more likely than a real value.
@@ -9,6 +9,9 @@ const PLAUSIBLE_RANGES = {
   hot_hold: { minC: 30, maxC: 100 },
 };
 
+// If any further keys can bring a typed value into range, one of these does.
+const COMPLETION_SUFFIXES = ['0', '00', '9', '.9'];
+
 const ENGINEER_FAILURE_COUNT = 3;
 const ENGINEER_PERIOD_DAY_COUNT = 28;
 
@@ -16,6 +19,14 @@ const ENGINEER_PERIOD_DAY_COUNT = 28;
 export function isTemperatureImplausible(kind, valueC) {
   const { minC, maxC } = PLAUSIBLE_RANGES[kind];
   return valueC < minC || valueC > maxC;
+}
+
+/** True when `text` is the start of a longer in-range value, as '7' is of '72' for a hot-hold. */
+export function isInRangePrefix(kind, text) {
+  return COMPLETION_SUFFIXES.some((suffix) => {
+    const { valueC, errorCode } = parseTemperature(text + suffix);
+    return !errorCode && isTemperatureInRange(kind, valueC);
+  });
 }
 
 /** Rounds to one decimal place, with halves away from zero. Never returns negative zero. */
