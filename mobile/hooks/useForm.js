@@ -5,7 +5,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 
 // A save can finish between the two taps of a double tap.
-const DOUBLE_TAP_INTERVAL_MS = 600;
+export const DOUBLE_TAP_INTERVAL_MS = 600;
 
 function trimValues(values) {
   return Object.fromEntries(
