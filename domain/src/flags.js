@@ -21,13 +21,19 @@ import { getRecordHistory } from './records/versions.js';
 import { isTemperatureInRange } from './temperature.js';
 import { listDates } from './time/calendar.js';
 
+const FAILURE_PREDICATES = {
+  temperature: ({ inRange }) => !inRange,
+  delivery: ({ details }) => isDeliveryTooWarm(details),
+};
+
 function hasEverFailed(record, isFailure) {
   const { versions, corrections } = record.meta;
   if (versions.length === 1 && corrections.length === 0) return isFailure(record);
   return getRecordHistory(record).some(({ payload }) => isFailure(payload));
 }
 
-function getValueBreach(record, logType, isFailure) {
+function getValueBreach(record, logType) {
+  const isFailure = FAILURE_PREDICATES[logType];
   if (!hasEverFailed(record, isFailure)) return null;
   return { logType, raisedAt: record.meta.timestamp, isCurrent: isFailure(record) };
 }
@@ -55,13 +61,9 @@ function getCoolingBreach(recordSet, entry, now) {
 
 /** Returns `{ logType, raisedAt, isCurrent }` if any version of `record` broke its limit. */
 function getBreach(recordSet, record, now) {
-  if (record.meta.table === 'temperatureReadings') {
-    return getValueBreach(record, 'temperature', ({ inRange }) => !inRange);
-  }
+  if (record.meta.table === 'temperatureReadings') return getValueBreach(record, 'temperature');
   if (record.meta.table !== 'logEntries') return null;
-  if (record.type === 'delivery') {
-    return getValueBreach(record, 'delivery', ({ details }) => isDeliveryTooWarm(details));
-  }
+  if (record.type === 'delivery') return getValueBreach(record, 'delivery');
   return record.type === 'cooling' ? getCoolingBreach(recordSet, record, now) : null;
 }
 
@@ -98,6 +100,12 @@ export function getFlag(recordSet, record, now) {
     state,
     resolvedAt: state === 'resolved' ? resolvingAction.createdAt : null,
   };
+}
+
+/** Returns the last state of a flagged reading or delivery that broke its limit, even if withdrawn. */
+export function getFlaggedPayload({ logType, record }) {
+  const isFailure = FAILURE_PREDICATES[logType];
+  return getRecordHistory(record).findLast(({ payload }) => isFailure(payload)).payload;
 }
 
 export function isFlagOpen({ state }) {

@@ -2,7 +2,7 @@ import { ACTION_TYPES } from '../codes.js';
 import { getOpenFlags, isResolvingAction } from '../flags.js';
 import { getRecord } from '../records/queries.js';
 import { addMinutes, countMinutesBetween } from '../time/calendar.js';
-import { buildBilingualFields } from '../translations.js';
+import { buildBilingualFields, getLocalizedText } from '../translations.js';
 import {
   CORRECTION_REASON_SUGGESTIONS,
   getActionSuggestions,
@@ -10,7 +10,11 @@ import {
   translateSuggestedText,
 } from './suggestions.js';
 
-const RECHECK_DELAY_MINUTES = 30;
+export const RECHECK_DELAY_MINUTES = 30;
+
+function hasRecheckValue({ recheckValueC }) {
+  return typeof recheckValueC === 'number';
+}
 
 /**
  * Returns the equipment kind of a reading, or the type of another `record`, such as 'delivery'.
@@ -65,6 +69,19 @@ export function buildRecheckFields(recordSet, flag, { recheckValueC, recheckRead
     recheckValueC,
     recheckReadingId,
   });
+}
+
+/** True for an action that `buildRecheckFields` built, which records no work but the re-check. */
+export function isPlainRecheck(action) {
+  const description = getLocalizedText(action, 'description', 'en');
+  const { recheck, routineReading } = RECHECK_DESCRIPTIONS;
+  return hasRecheckValue(action) && [recheck.en, routineReading.en].includes(description);
+}
+
+/** Returns the value of the latest re-check of a `flag` that is still open, or null. */
+export function getFailedRecheckValue({ state, actions }) {
+  if (state !== 'awaiting_recheck') return null;
+  return actions.findLast(hasRecheckValue)?.recheckValueC ?? null;
 }
 
 /** Builds the `reasonFields` of `buildCorrectionWrite` from the form's `reason` in `language`. */
