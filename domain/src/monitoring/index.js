@@ -18,3 +18,4 @@ export {
 export * from './suppliers.js';
 export * from './temperatureSummary.js';
 export * from './training.js';
+export * from './waste.js';
