@@ -14,8 +14,11 @@ function renderScreenLayout({ children }) {
   return <SheetHost>{children}</SheetHost>;
 }
 
-/** A navigation stack of `screens` (`{ [routeName]: Component }`) that starts at the first one. */
-export function ScreenStack({ screens }) {
+/**
+ * A navigation stack of `screens` (`{ [routeName]: Component }`) that starts at the first one.
+ * `children` draw nothing, and can navigate whichever screen is open.
+ */
+export function ScreenStack({ screens, children }) {
   const { dark } = useTheme();
   return (
     <FeedbackProvider>
@@ -28,6 +31,7 @@ export function ScreenStack({ screens }) {
             <Stack.Screen key={name} name={name} component={component} />
           ))}
         </Stack.Navigator>
+        {children}
       </NavigationContainer>
     </FeedbackProvider>
   );
