@@ -45,6 +45,7 @@ function createTextStyle(weight, fontSize, lineHeight) {
 
 export const TEXT_STYLES = {
   display: createTextStyle('bold', 54, 66),
+  brand: createTextStyle('bold', 30, 38),
   key: createTextStyle('medium', 26, 32),
   headline: createTextStyle('bold', 21, 28),
   title: createTextStyle('semiBold', 18, 24),
