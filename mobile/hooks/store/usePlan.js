@@ -6,9 +6,10 @@ import { useSyncState } from '@/hooks/store/useSync';
 
 /** Returns the `plan` in force, its `features` and `trialEndsAt`. */
 export function usePlan() {
-  const entitlement = useSyncState(useShallow((state) => state.entitlement));
-  const plan = useStore(useAppServices().clockStore, ({ now }) =>
-    getEffectivePlan(entitlement, now),
+  const { adapters, clockStore } = useAppServices();
+  const entitlement = useSyncState(
+    useShallow((state) => adapters.billing.currentEntitlement(state.entitlement)),
   );
+  const plan = useStore(clockStore, ({ now }) => getEffectivePlan(entitlement, now));
   return { plan, features: PLAN_FEATURES[plan], trialEndsAt: entitlement.trialEndsAt };
 }
