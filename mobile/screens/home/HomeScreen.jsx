@@ -1,5 +1,10 @@
+import { OpenFlagsNotice } from '@/components/flags/OpenFlagsNotice';
 import { Screen } from '@/components/layout/Screen';
 
 export function HomeScreen() {
-  return <Screen title="Home" />;
+  return (
+    <Screen title="Home">
+      <OpenFlagsNotice />
+    </Screen>
+  );
 }
