@@ -50,14 +50,14 @@ export function getTaskSuggestion(presetKey) {
   return getSuggestion(TASK_SUGGESTIONS, presetKey);
 }
 
-/** Returns a predicate that is true for a bilingual name that one of `existingItems` has. */
+/** Returns a predicate that is true for a name `{ en?, tr? }` that one of `existingItems` has. */
 export function createUsedNamePredicate(existingItems) {
   const usedNames = new Set(
     LANGUAGES.flatMap((language) =>
       existingItems.map((item) => normalizeText(getLocalizedText(item, 'name', language))),
     ),
   );
-  return (name) => LANGUAGES.some((language) => usedNames.has(normalizeText(name[language])));
+  return (name) => Object.values(name).some((text) => usedNames.has(normalizeText(text)));
 }
 
 function omitExisting(suggestions, existingItems) {

@@ -1,10 +1,16 @@
 export {
+  createUsedNamePredicate,
   getMissingSuggestions,
   getMissingTaskSuggestions,
   searchEquipmentSuggestions,
   searchTaskSuggestions,
 } from './catalogue.js';
-export { getDefaultDayStartTime, getDefaultReminders } from './openingHours.js';
+export {
+  getAdjustedDayStartTime,
+  getDayStartTimeError,
+  getDefaultDayStartTime,
+  getDefaultReminders,
+} from './openingHours.js';
 export { buildDefaultReminderWrites } from './presetWrites.js';
 export * from './setupDraft.js';
 export { buildSetupWrites } from './setupWrites.js';

@@ -19,15 +19,55 @@ export function countOpenMinutes({ openingTime, closingTime }) {
   return minuteCount > 0 ? minuteCount : minuteCount + MINUTES_PER_DAY;
 }
 
+/** Negative when the kitchen closes before midnight. */
+function getClosingMinutesAfterMidnight(hours) {
+  return parseTimeOfDay(hours.openingTime) + countOpenMinutes(hours) - MINUTES_PER_DAY;
+}
+
 /** Returns 04:00, or two hours after closing if that is later, and never a time after opening. */
 export function getDefaultDayStartTime(hours) {
   const openingMinutes = parseTimeOfDay(hours.openingTime);
-  const closingMinutesAfterMidnight = openingMinutes + countOpenMinutes(hours) - MINUTES_PER_DAY;
   const preferredMinutes = Math.max(
     parseTimeOfDay(KITCHEN_DEFAULTS.dayStartTime),
-    closingMinutesAfterMidnight + DAY_START_DELAY_MINUTES,
+    getClosingMinutesAfterMidnight(hours) + DAY_START_DELAY_MINUTES,
   );
   return formatTimeOfDay(Math.min(preferredMinutes, openingMinutes));
+}
+
+function getOpeningHoursConflict(dayStartTime, hours) {
+  if (dayStartTime > hours.openingTime) {
+    return { code: 'after_opening', timeOfDay: hours.openingTime };
+  }
+  if (parseTimeOfDay(dayStartTime) < getClosingMinutesAfterMidnight(hours)) {
+    return { code: 'before_closing', timeOfDay: hours.closingTime };
+  }
+  return null;
+}
+
+/** A reminder between the two day starts would move from one end of its business day to the other. */
+function getReminderConflict(dayStartTime, { kitchen, reminders }) {
+  const [fromTime, toTime] = [dayStartTime, kitchen.dayStartTime].sort();
+  const reminder = reminders.find(({ timeOfDay }) => timeOfDay >= fromTime && timeOfDay < toTime);
+  return reminder ? { code: 'crosses_reminder', timeOfDay: reminder.timeOfDay } : null;
+}
+
+/**
+ * Checks a new `dayStartTime` of `kitchen`. Returns null, or `{ code, timeOfDay }` with
+ * 'after_opening', 'before_closing' or 'crosses_reminder', where `timeOfDay` is the conflicting time.
+ */
+export function getDayStartTimeError(dayStartTime, { kitchen, reminders }) {
+  return (
+    getOpeningHoursConflict(dayStartTime, kitchen) ??
+    getReminderConflict(dayStartTime, { kitchen, reminders })
+  );
+}
+
+/** Returns the `dayStartTime` for new `hours`. A custom one of `kitchen` is kept while it is valid. */
+export function getAdjustedDayStartTime(kitchen, hours) {
+  const { dayStartTime } = kitchen;
+  const isCustom = dayStartTime !== getDefaultDayStartTime(kitchen);
+  const isValid = !getOpeningHoursConflict(dayStartTime, hours);
+  return isCustom && isValid ? dayStartTime : getDefaultDayStartTime(hours);
 }
 
 function floorToMultiple(value, step) {

@@ -3,6 +3,7 @@
 // `listName` is 'equipment' or 'tasks'. A removed item stays in its list with `removed: true`, so
 // that restoring it keeps its index and name.
 
+import { isEqualJson } from '../collections.js';
 import { getLocalizedText } from '../translations.js';
 import { KITCHEN_PRESETS } from './data/kitchenPresets.js';
 import { createEquipmentItems, createItemKey, createTaskItems } from './items.js';
@@ -47,6 +48,18 @@ export function changeDraftType(draft, type) {
   const equipment = draft.equipment.filter(({ presetKey }) => !presetKey);
   const tasks = draft.tasks.filter(({ presetKey }) => !presetKey);
   return applyPreset({ ...draft, equipment, tasks }, type);
+}
+
+function getPresetFields(draft) {
+  const { openWeekdays, openingTime, closingTime } = draft;
+  const items = [...getDraftItems(draft, 'equipment'), ...getDraftItems(draft, 'tasks')];
+  const itemNames = items.filter(({ presetKey }) => presetKey).map(({ name }) => name);
+  return { openWeekdays, openingTime, closingTime, itemNames };
+}
+
+/** True when `draft` has edits that `changeDraftType` would discard. */
+export function hasPresetEdits(draft) {
+  return !isEqualJson(getPresetFields(draft), getPresetFields(createSetupDraft(draft.type)));
 }
 
 /** `fields` is `{ name, kind }` for 'equipment' and `{ name, frequency }` for 'tasks'. */
