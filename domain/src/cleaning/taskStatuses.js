@@ -5,9 +5,10 @@ import { createOpenDatePredicate, getPreviousCompletions, getTaskSchedules } fro
 import { getCleaningStatus } from './status.js';
 
 /**
- * Lists `{ task, status, dueDate, daysLate, group, completions, lastCompletion }` for each current
- * task, by `sortIndex`. `group` ('overdue', 'due' or 'upcoming') and `daysLate` ignore the
- * `completions` of `businessDate`, so that completing a task does not move its row.
+ * Lists `{ task, status, dueDate, initialDueDate, daysLate, group, completions, lastCompletion }`
+ * for each current task, by `sortIndex`. `group` ('overdue', 'due' or 'upcoming'), `initialDueDate`
+ * and `daysLate` ignore the `completions` of `businessDate`, so that completing a task does not
+ * move its row.
  */
 export function getCleaningTaskStatuses(recordSet, businessDate) {
   const isOpenDate = createOpenDatePredicate(recordSet);
@@ -29,6 +30,7 @@ export function getCleaningTaskStatuses(recordSet, businessDate) {
     return {
       task,
       ...getStatusAfter(lastCompletion, schedule),
+      initialDueDate: initial.dueDate,
       daysLate: Math.max(0, countDaysBetween(initial.dueDate, businessDate)),
       group: initial.status,
       completions,

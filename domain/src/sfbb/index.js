@@ -5,6 +5,7 @@ export {
   getDiarySummary,
   isDiaryEntryLate,
 } from './diary.js';
+export * from './dayFindings.js';
 export * from './dueTimes.js';
 export * from './nextUp.js';
 export * from './probeChecks.js';
@@ -15,9 +16,11 @@ export {
   buildSafeMethodChanges,
   buildSafeMethodFields,
   findSafeMethodByKey,
+  getSafeMethodSection,
   getSafeMethodTexts,
   isSafeMethodUnreviewed,
   parseSafetyPoints,
+  SAFE_METHOD_TEXT_FIELDS,
 } from './safeMethods.js';
 export * from './signoffs.js';
 export * from './starterRecords.js';
