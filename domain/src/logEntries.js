@@ -26,9 +26,17 @@ export function getCoolingCompletion(recordSet, entry) {
   );
 }
 
-/** Lists the cooling entries that have no completion, oldest first. */
+export function isCoolingUnfinished(recordSet, entry) {
+  return entry.type === 'cooling' && !entry.voided && !getCoolingCompletion(recordSet, entry);
+}
+
+/**
+ * Lists the unfinished cooling entries, oldest first. One with a corrective action is left out,
+ * because food that was discarded or cooked again never gets an end temperature.
+ */
 export function getCoolingInProgress(recordSet) {
   return getLoadedDates(recordSet)
     .flatMap((date) => getDayRecords(recordSet, 'logEntries', date))
-    .filter((entry) => entry.type === 'cooling' && !getCoolingCompletion(recordSet, entry));
+    .filter((entry) => isCoolingUnfinished(recordSet, entry))
+    .filter((entry) => getLinkedRecords(recordSet, 'correctiveActions', entry).length === 0);
 }
