@@ -1,16 +1,26 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { IconAction } from '@/components/buttons/IconAction';
 import { AppText } from '@/components/common/AppText';
 import { TEXT_STYLES, TOUCH_TARGET_SIZE } from '@/constants/sizes';
 
+// A typed or pasted sign replaces the minus sign that a freezer's value starts with.
+const REPLACED_SIGN = /^−\s*(?=[-+\u2010-\u2015−])/;
+
 /**
  * The large readout above a `TemperatureKeypad`. An invisible input covers it and takes a hardware
- * keyboard or a paste, without opening the system keypad. Enter calls `onSubmit`.
+ * keyboard or a paste, without opening the system keypad. Enter calls `onSubmit`. The input takes
+ * focus again when `isActive` becomes true, as after a sheet or a dialog closes.
  */
-export function TemperatureDisplay({ value, onChange, onSubmit, color = 'text' }) {
+export function TemperatureDisplay({ value, onChange, onSubmit, color = 'text', isActive = true }) {
   const { t } = useTranslation();
-  const hasUnit = /[°℃]/.test(value);
+  const hasUnit = /[°℃c]/i.test(value);
+  const inputRef = useRef(null);
+
+  useEffect(() => {
+    if (isActive) inputRef.current.focus();
+  }, [isActive]);
 
   return (
     <View style={styles.row}>
@@ -36,9 +46,10 @@ export function TemperatureDisplay({ value, onChange, onSubmit, color = 'text' }
           )}
         </AppText>
         <TextInput
+          ref={inputRef}
           accessibilityLabel={t('common.keypad.temperature')}
           value={value}
-          onChangeText={onChange}
+          onChangeText={(text) => onChange(text.replace(REPLACED_SIGN, ''))}
           onSubmitEditing={() => onSubmit()}
           submitBehavior="submit"
           showSoftInputOnFocus={false}

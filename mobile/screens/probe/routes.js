@@ -1,1 +1,3 @@
-export const PROBE_SCREENS = {};
+import { ProbeScreen } from '@/screens/probe/ProbeScreen';
+
+export const PROBE_SCREENS = { Probe: ProbeScreen };

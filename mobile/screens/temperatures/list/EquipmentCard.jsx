@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Touchable } from '@/components/buttons/Touchable';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { IconTile } from '@/components/common/IconTile';
+import { StatusBadge } from '@/components/common/StatusBadge';
+import { SurfaceCard } from '@/components/common/SurfaceCard';
+import { useDescriptionContext } from '@/components/records/useDescriptionContext';
+import { EQUIPMENT_ICONS } from '@/constants/icons';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/sizes';
+import { usePlan } from '@/hooks/store/usePlan';
+import { useColors } from '@/hooks/useColors';
+import { getStaffName, joinParts, listRecordMarkers } from '@/i18n/records';
+import { listEquipmentBadges } from '@/screens/temperatures/list/equipmentBadges';
+
+/** One result of `getEquipmentStatuses`. The card opens its detail, and its plus adds a reading. */
+export function EquipmentCard({ equipmentStatus, openFlag }) {
+  const colors = useColors();
+  const navigation = useNavigation();
+  const { features } = usePlan();
+  const context = useDescriptionContext();
+  const { t, formatters } = context;
+  const { equipment, lastReading, lastSkippedCheck, isNotInUse } = equipmentStatus;
+  const name = formatters.formatText(equipment, 'name');
+  const params = { equipmentId: equipment.id };
+  const lastRecord = isNotInUse ? lastSkippedCheck : lastReading;
+
+  const notInUseBadge = isNotInUse && {
+    label: joinParts(t('temperatures.notInUse'), t(`common.skipReasons.${lastRecord.reason}`)),
+  };
+  const badges = [
+    ...listEquipmentBadges(equipmentStatus, openFlag, context),
+    notInUseBadge,
+    ...(lastRecord ? listRecordMarkers(lastRecord, context) : []),
+  ].filter(Boolean);
+  const caption = lastRecord
+    ? joinParts(
+        formatters.formatTimestamp(lastRecord.meta.timestamp),
+        getStaffName(lastRecord.staffId, context),
+      )
+    : t('temperatures.list.noReading');
+
+  return (
+    <SurfaceCard style={styles.card}>
+      <Touchable onPress={() => navigation.navigate('EquipmentDetail', params)} style={styles.body}>
+        <IconTile icon={EQUIPMENT_ICONS[equipment.kind]} tone={openFlag ? 'error' : 'primary'} />
+        <View style={styles.text}>
+          <View style={styles.heading}>
+            <AppText variant="subtitle" style={styles.text}>
+              {name}
+            </AppText>
+            {lastReading && !isNotInUse && (
+              <AppText variant="title" color={lastReading.inRange ? 'text' : 'error'}>
+                {formatters.formatTemperature(lastReading.valueC)}
+              </AppText>
+            )}
+          </View>
+          <AppText variant="caption" color="secondaryText">
+            {caption}
+          </AppText>
+          {badges.length > 0 && (
+            <View style={styles.badges}>
+              {badges.map((badge) => (
+                <StatusBadge key={badge.label} {...badge} />
+              ))}
+            </View>
+          )}
+        </View>
+      </Touchable>
+      {features.canWrite && (
+        <Touchable
+          aria-label={t('temperatures.addReadingFor', { name })}
+          onPress={() => navigation.navigate('TemperaturePass', params)}
+          style={[styles.addButton, { borderColor: colors.border }]}
+        >
+          <Icon name="thermometer-plus" color="primary" />
+        </Touchable>
+      )}
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: 0, padding: 0, overflow: 'hidden' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACING.sm + 2,
+    padding: SPACING.sm + 2,
+  },
+  text: { flex: 1 },
+  heading: { flexDirection: 'row', gap: SPACING.sm },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.xs + 2 },
+  addButton: {
+    width: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderLeftWidth: 1,
+  },
+});
