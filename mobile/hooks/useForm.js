@@ -7,7 +7,7 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 // A save can finish between the two taps of a double tap.
 export const DOUBLE_TAP_INTERVAL_MS = 600;
 
-function trimValues(values) {
+export function trimValues(values) {
   return Object.fromEntries(
     Object.entries(values).map(([name, value]) => [
       name,

@@ -61,6 +61,7 @@ export function createFormatters({ t, language, timeZone, businessDate, calendar
   }
 
   return {
+    language,
     formatDate,
 
     /** A business date: "Today", "Yesterday" or "Mon 4 Jan". */
