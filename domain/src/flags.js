@@ -10,6 +10,7 @@ import {
   isCoolingFailed,
   isDeliveryTooWarm,
 } from './logEntries.js';
+import { findRecheckReading } from './records/links.js';
 import {
   getAllDayRecords,
   getAllLinkedRecords,
@@ -75,6 +76,15 @@ export function isResolvingAction(recordSet, record, { recheckValueC, recheckImp
   return Boolean(equipment) && isTemperatureInRange(equipment.kind, recheckValueC);
 }
 
+/** A re-check that is a routine reading follows it: it takes its current value, and is void with it. */
+function getFlagActions(recordSet, record) {
+  return getLinkedRecords(recordSet, 'correctiveActions', record).flatMap((action) => {
+    const reading = findRecheckReading(recordSet, action);
+    if (!reading) return action;
+    return reading.voided ? [] : { ...action, recheckValueC: reading.valueC };
+  });
+}
+
 function getFlagState({ isWithdrawn, resolvingAction, actions }) {
   if (isWithdrawn) return 'withdrawn';
   if (resolvingAction) return 'resolved';
@@ -86,7 +96,7 @@ export function getFlag(recordSet, record, now) {
   const breach = getBreach(recordSet, record, now);
   if (!breach) return null;
 
-  const actions = getLinkedRecords(recordSet, 'correctiveActions', record);
+  const actions = getFlagActions(recordSet, record);
   const resolvingAction = actions.find((action) => isResolvingAction(recordSet, record, action));
   const isWithdrawn = record.voided || !breach.isCurrent;
   const state = getFlagState({ isWithdrawn, resolvingAction, actions });

@@ -4,10 +4,12 @@
 import {
   addDays,
   addWrites,
+  findRecheckReading,
   getAllRecords,
   getCoolingInProgress,
   getDayRecords,
   getLatestRecords,
+  getLinkedRecords,
   getLoadedDates,
   getOpenFlags,
   getRecords,
@@ -38,8 +40,14 @@ export function getPreloadDates(recordSet, { businessDate, now }) {
     });
     return getRecords(recordSet, itemTable).flatMap((item) => recordsByItemId.get(item.id) ?? []);
   });
+  const openFlags = getOpenFlags(recordSet, now);
+  // A flag that a changed re-check reading reopened appears resolved without that reading's day.
+  const recheckReadings = openFlags
+    .flatMap(({ record }) => getLinkedRecords(recordSet, 'correctiveActions', record))
+    .flatMap((action) => findRecheckReading(recordSet, action) ?? []);
   const entries = [
-    ...getOpenFlags(recordSet, now),
+    ...openFlags,
+    ...recheckReadings,
     ...getCoolingInProgress(recordSet),
     ...latestRecords,
   ];

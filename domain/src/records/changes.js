@@ -1,10 +1,15 @@
 import { isEqualJson } from '../collections.js';
-import { findRecord } from './queries.js';
+import { buildBilingualFields } from '../translations.js';
 import { DAILY_LOG_TABLES, isConfigurationTable } from './tables.js';
 import { getRecordHistory } from './versions.js';
 import { buildCorrectionWrite, buildUpdateWrite } from './writeBuilders.js';
 
 const TYPED_TABLES = ['logEntries', 'diaryEntries'];
+
+const CONFLICT_RESOLUTION_REASON = {
+  en: 'Chose between versions from different devices',
+  tr: 'Farklı cihazlardan gelen sürümlerden biri seçildi',
+};
 
 /** Returns the `type` of a log entry or a diary entry, and otherwise `table`. */
 export function getRecordType({ table, payload }) {
@@ -13,10 +18,6 @@ export function getRecordType({ table, payload }) {
 
 export function isCorrectableTable(table) {
   return DAILY_LOG_TABLES.includes(table) && table !== 'corrections';
-}
-
-export function findCorrectionTarget(recordSet, { targetTable, targetId, businessDate }) {
-  return findRecord(recordSet, { table: targetTable, recordId: targetId, businessDate });
 }
 
 /**
@@ -61,9 +62,9 @@ function createClearedFields(payloads, getEmptyValue) {
 
 /**
  * Builds the write that resolves the conflict of `record` to the payload of `keptHead`: a version
- * of a configuration record, or a correction of a daily log with `reasonFields`.
+ * of a configuration record, or a correction of a daily log.
  */
-export function buildConflictResolutionWrite(context, record, keptHead, reasonFields) {
+export function buildConflictResolutionWrite(context, record, keptHead) {
   const payloads = record.meta.heads.map(({ payload }) => payload);
   if (isConfigurationTable(record.meta.table)) {
     const clearedFields = createClearedFields(payloads, () => undefined);
@@ -76,5 +77,6 @@ export function buildConflictResolutionWrite(context, record, keptHead, reasonFi
   const changes = Object.assign({}, ...payloads.map((item) => pickChangedFields(item, fields)));
   // A correction needs one field, even when the heads differ only in how they spell an empty value.
   const voided = Boolean(fields.voided);
+  const reasonFields = buildBilingualFields({ reason: CONFLICT_RESOLUTION_REASON });
   return buildCorrectionWrite(context, record, { ...changes, voided }, reasonFields);
 }
