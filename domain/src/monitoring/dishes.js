@@ -9,6 +9,11 @@ export function getDishAllergens(dish) {
   );
 }
 
+/** Lists the allergens that `dish` would lose if its conflict were resolved to `keptPayload`. */
+export function getOmittedAllergens(dish, keptPayload) {
+  return getDishAllergens(dish).filter((allergen) => !keptPayload.allergens.includes(allergen));
+}
+
 /**
  * Lists the dishes by name, each with `getDishAllergens` as its `allergens`. A dish that one device
  * archived while another edited it may still be served, so it stays listed.

@@ -9,7 +9,7 @@ export function getCorrectionReasonError(reason, t) {
 }
 
 /** One-tap suggestions above the editable text. */
-export function CorrectionReasonField({ value, onChange, error }) {
+export function CorrectionReasonField({ value, onChange, ...textFieldProps }) {
   const { t, i18n } = useTranslation();
   const options = CORRECTION_REASON_SUGGESTIONS.map(({ [i18n.language]: text }) => ({
     value: text,
@@ -27,7 +27,7 @@ export function CorrectionReasonField({ value, onChange, error }) {
         label={t('records.change.reason')}
         value={value}
         onChange={onChange}
-        error={error}
+        {...textFieldProps}
       />
     </>
   );

@@ -1,6 +1,6 @@
-import { getRecordReference } from '@apronlog/domain';
-import { useNavigation } from '@react-navigation/native';
+import { getKitchen, getLocalDateTime } from '@apronlog/domain';
 import { useDescriptionContext } from '@/components/records/useDescriptionContext';
+import { useOpenRecord } from '@/components/records/useOpenRecord';
 import { RecordRow } from '@/components/rows/RecordRow';
 import {
   describeRecord,
@@ -12,26 +12,25 @@ import {
 
 /** Opens the record's detail screen, unless `onPress` is given. `onPress={null}` makes it inert. */
 export function LogRecordRow({ record, showsDate = false, onPress }) {
-  const navigation = useNavigation();
+  const openRecord = useOpenRecord('RecordDetail');
   const context = useDescriptionContext();
   const { formatTime, formatTimestamp } = context.formatters;
   const { title, summary, icon, tone } = describeRecord(getRecordContent(record), context);
   const { timestamp, originalVersion } = record.meta;
-
-  function openRecord() {
-    navigation.push('RecordDetail', getRecordReference(record));
-  }
+  // A correction or a late entry is listed under a day on which it was not made.
+  const { date } = getLocalDateTime(timestamp, getKitchen(context.recordSet).timeZone);
+  const isFromOtherDate = date !== (record.businessDate ?? date);
 
   return (
     <RecordRow
       icon={icon}
       tone={tone}
       title={title}
-      time={showsDate ? formatTimestamp(timestamp) : formatTime(timestamp)}
+      time={showsDate || isFromOtherDate ? formatTimestamp(timestamp) : formatTime(timestamp)}
       description={joinParts(summary, getStaffName(originalVersion.staffId, context))}
       badges={listRecordMarkers(record, context)}
       isVoided={record.voided}
-      onPress={onPress === undefined ? openRecord : onPress}
+      onPress={onPress === undefined ? () => openRecord(record) : onPress}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { ALLERGENS, KITCHEN_DEFAULTS } from '@apronlog/domain';
+import { ALLERGENS, getDirectoryLabel, KITCHEN_DEFAULTS } from '@apronlog/domain';
 import { CHECK_PHASE_ICONS, EQUIPMENT_ICONS } from '../../constants/icons.js';
 import { formatCoolingLimit } from './logEntryTypes.js';
 import { formatCode, formatCodes, formatWeekdays, getStaffName, joinParts } from './values.js';
@@ -143,7 +143,9 @@ function describeReminder({ target, timeOfDay, weekdays, equipmentKinds }, conte
   };
 }
 
-function describeDocument({ name, directoryName }) {
+function describeDocument(document, { formatters }) {
+  const { name } = document;
+  const directoryName = getDirectoryLabel(document.directoryName, formatters.language);
   return {
     title: name,
     summary: directoryName,

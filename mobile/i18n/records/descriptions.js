@@ -4,6 +4,7 @@
 
 import {
   findCorrectionTarget,
+  getDishAllergens,
   getPrecedingPayload,
   getRecordType,
   isConfigurationTable,
@@ -30,7 +31,9 @@ function runDescriber({ table, payload }, context) {
 
 /** Returns the `{ table, payload }` of a resolved `record`. A write already has that shape. */
 export function getRecordContent(record) {
-  return { table: record.meta.table, payload: record };
+  const { table } = record.meta;
+  if (table !== 'dishes') return { table, payload: record };
+  return { table, payload: { ...record, allergens: getDishAllergens(record) } };
 }
 
 /** Returns `{ typeName, title, summary, icon, tone }`. `summary` is one line, and may be empty. */

@@ -60,3 +60,14 @@ export function listHistoryEntries(record, context) {
     };
   });
 }
+
+/** Lists `{ key, label, value }` for each field in which `head` differs from another head. */
+export function listConflictingFields(record, head, context) {
+  const { table, heads } = record.meta;
+  const entries = heads
+    .flatMap(({ payload }) =>
+      listChangedFields({ table, before: head.payload, after: payload }, context),
+    )
+    .map(({ key, label, before }) => [key, { key, label, value: before }]);
+  return [...new Map(entries).values()];
+}

@@ -7,5 +7,5 @@ export {
   listChangedFields,
   listRecordFields,
 } from './descriptions.js';
-export { listHistoryEntries, listRecordMarkers } from './history.js';
+export { listConflictingFields, listHistoryEntries, listRecordMarkers } from './history.js';
 export { getStaffName, joinParts } from './values.js';

@@ -1,6 +1,6 @@
 import {
   countMinutesBetween,
-  findRecord,
+  findParentLog,
   getCoolingCompletion,
   isCoolingFailed,
   isDeliveryTooWarm,
@@ -89,8 +89,7 @@ function describeCooling(entry, context) {
 
 function describeCoolingCompletion(completion, context) {
   const { t, formatters, recordSet } = context;
-  const { logId: recordId, businessDate } = completion;
-  const details = findRecord(recordSet, { table: 'logEntries', recordId, businessDate })?.details;
+  const details = findParentLog(recordSet, completion)?.details;
   const outcome = details && describeCoolingResult(details, completion, context);
   return {
     title: joinParts(details?.item, t('records.types.coolingCompletions')),

@@ -1,4 +1,4 @@
-import { findRecord, getRecord, TEMPERATURE_LIMITS } from '@apronlog/domain';
+import { findParentLog, getRecord, TEMPERATURE_LIMITS } from '@apronlog/domain';
 import { formatCode, formatOptionalTemperature, getItemName, joinParts } from './values.js';
 
 function describeReading({ equipmentId, valueC, inRange, source, note }, context) {
@@ -39,9 +39,8 @@ function describeSkippedCheck({ equipmentId, reason, note }, context) {
   };
 }
 
-function getFlaggedItemName({ logType, logId, businessDate }, context) {
-  const table = logType === 'temperature' ? 'temperatureReadings' : 'logEntries';
-  const record = findRecord(context.recordSet, { table, recordId: logId, businessDate });
+function getFlaggedItemName(action, context) {
+  const record = findParentLog(context.recordSet, action);
   if (!record) return null;
   if (record.equipmentId) return getItemName('equipment', record.equipmentId, context);
   return record.details.item ?? record.details.supplier;

@@ -1,1 +1,3 @@
-export const ARCHIVE_SCREENS = {};
+import { ArchiveScreen } from '@/screens/archive/ArchiveScreen';
+
+export const ARCHIVE_SCREENS = { Archive: ArchiveScreen };

@@ -1,1 +1,7 @@
-export const RECORDS_SCREENS = {};
+import { RecordChangeScreen } from '@/screens/records/RecordChangeScreen';
+import { RecordDetailScreen } from '@/screens/records/RecordDetailScreen';
+
+export const RECORDS_SCREENS = {
+  RecordDetail: RecordDetailScreen,
+  RecordChange: RecordChangeScreen,
+};

@@ -1,9 +1,4 @@
-import {
-  buildReadingFields,
-  getRecord,
-  isTemperatureImplausible,
-  parseTemperature,
-} from '@apronlog/domain';
+import { buildReadingFields, getRecord, parseTemperature } from '@apronlog/domain';
 import { Notice } from '@/components/common/Notice';
 import { getTemperatureError, TemperatureField } from '@/components/inputs/TemperatureField';
 import { TextField } from '@/components/inputs/TextField';
@@ -58,7 +53,6 @@ export const readingEditor = {
     note: getNoteError(note, { isOptional: true }),
   }),
   getChanges,
-  getImplausibleValue: ({ valueC }, context) =>
-    isTemperatureImplausible(getEquipment(context).kind, valueC) ? valueC : null,
+  getMeasurement: ({ valueC }, context) => ({ equipment: getEquipment(context), valueC }),
   Fields: ReadingFields,
 };
