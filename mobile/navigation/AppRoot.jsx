@@ -1,6 +1,7 @@
 import { loadAsync as loadFonts } from 'expo-font';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SignInLinkHandler } from '@/components/account/SignInLinkHandler';
 import { LoadingBoundary } from '@/components/feedback/LoadingBoundary';
 import { RenderErrorBoundary } from '@/components/feedback/RenderErrorBoundary';
 import { FONT_ASSETS } from '@/constants/fontAssets';
@@ -15,16 +16,26 @@ import { WELCOME_SCREENS } from '@/screens/welcome/routes';
 
 /** Loads the device's state, then shows Welcome or the signed-in kitchen. */
 export function AppRoot() {
-  const { adapters, loadApp } = useAppServices();
+  const { adapters, loadApp, signInLinkStore } = useAppServices();
   const colors = useColors();
   const kitchenId = useKitchenId();
   const [language] = useDeviceLanguage();
 
   const loader = useLoader(
     useCallback(
-      () => Promise.all([loadApp(), loadFonts(FONT_ASSETS)]).finally(adapters.splashScreen.hide),
-      [adapters, loadApp],
+      () =>
+        Promise.all([
+          loadApp(),
+          loadFonts(FONT_ASSETS),
+          adapters.links.getInitialUrl().then(signInLinkStore.loadLinks),
+        ]).finally(adapters.splashScreen.hide),
+      [adapters, loadApp, signInLinkStore],
     ),
+  );
+
+  useEffect(
+    () => adapters.links.subscribeToUrls(signInLinkStore.receiveUrl),
+    [adapters, signInLinkStore],
   );
 
   return (
@@ -35,7 +46,9 @@ export function AppRoot() {
             {kitchenId ? (
               <KitchenRoot key={kitchenId} kitchenId={kitchenId} />
             ) : (
-              <ScreenStack screens={WELCOME_SCREENS} />
+              <ScreenStack screens={WELCOME_SCREENS}>
+                <SignInLinkHandler routeNames={['ResetPassword']} fallbackRouteName="SignIn" />
+              </ScreenStack>
             )}
           </RenderErrorBoundary>
         </LoadingBoundary>

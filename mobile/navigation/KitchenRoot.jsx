@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { SignInLinkHandler } from '@/components/account/SignInLinkHandler';
 import { LoadingBoundary } from '@/components/feedback/LoadingBoundary';
 import { KitchenServicesContext } from '@/contexts/ServicesContext';
 import { useRecord } from '@/hooks/store/useRecords';
@@ -23,8 +24,20 @@ function LoadedKitchen() {
   const isSetupComplete = Boolean(useRecord('staff', useOwnerUserId()));
   const isInspecting = useLockState((state) => state.isInspecting);
 
-  if (!isFirstPullComplete) return <ScreenStack key="firstPull" screens={FIRST_PULL_SCREENS} />;
-  if (!isSetupComplete) return <ScreenStack key="setup" screens={SETUP_SCREENS} />;
+  if (!isFirstPullComplete) {
+    return (
+      <ScreenStack key="firstPull" screens={FIRST_PULL_SCREENS}>
+        <SignInLinkHandler />
+      </ScreenStack>
+    );
+  }
+  if (!isSetupComplete) {
+    return (
+      <ScreenStack key="setup" screens={SETUP_SCREENS}>
+        <SignInLinkHandler />
+      </ScreenStack>
+    );
+  }
   // No other screen is mounted, so back, a swipe, a link or a notification has nowhere to go.
   if (isInspecting) return <ScreenStack key="inspection" screens={INSPECTION_SCREENS} />;
   return <StaffRoot />;

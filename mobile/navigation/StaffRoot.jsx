@@ -1,19 +1,22 @@
 import { isStaffActive } from '@apronlog/domain';
 import { StyleSheet, View } from 'react-native';
+import { SignInLinkHandler } from '@/components/account/SignInLinkHandler';
 import { Layer } from '@/components/layout/Layer';
 import { TranslationProvider } from '@/contexts/TranslationProvider';
-import { useKitchenServices } from '@/hooks/store/useServices';
+import { useKitchenServices, useOwnerUserId } from '@/hooks/store/useServices';
 import { useActiveStaff, useLockState } from '@/hooks/store/useStaff';
 import { useStaffLanguage } from '@/hooks/useLanguageSetting';
 import { LockOverlay } from '@/navigation/LockOverlay';
 import { MAIN_SCREENS } from '@/navigation/mainScreens';
 import { ScreenStack } from '@/navigation/ScreenStack';
+import { ACCOUNT_SCREENS } from '@/screens/account/routes';
 
 /** The app behind the PIN lock. The same person resumes their screen; another starts at Home. */
 export function StaffRoot() {
   const { lockStore } = useKitchenServices();
   const staffMember = useActiveStaff();
   const [language] = useStaffLanguage();
+  const isOwner = staffMember?.id === useOwnerUserId();
   const hasActiveStaff = Boolean(staffMember) && isStaffActive(staffMember);
   const isLocked = useLockState((state) => state.isLocked) || !hasActiveStaff;
 
@@ -28,7 +31,11 @@ export function StaffRoot() {
       <Layer isCovered={isLocked}>
         {hasActiveStaff && (
           <TranslationProvider language={language}>
-            <ScreenStack key={`${staffMember.id} ${staffMember.role}`} screens={MAIN_SCREENS} />
+            <ScreenStack key={`${staffMember.id} ${staffMember.role}`} screens={MAIN_SCREENS}>
+              {!isLocked && (
+                <SignInLinkHandler routeNames={isOwner ? Object.keys(ACCOUNT_SCREENS) : []} />
+              )}
+            </ScreenStack>
           </TranslationProvider>
         )}
       </Layer>

@@ -2,6 +2,7 @@ import { createHttpClient } from '../api/httpClient.js';
 import { createClockStore } from './clockStore.js';
 import { createPreferenceStore } from './preferenceStore.js';
 import { createSessionStore } from './sessionStore.js';
+import { createSignInLinkStore } from './signInLinkStore.js';
 
 function getSystemTime() {
   return new Date().toISOString();
@@ -12,6 +13,7 @@ export function createAppServices({ adapters, apiUrl, getNow = getSystemTime }) 
   const { httpAdapter, secureStore, storage } = adapters;
   const httpClient = createHttpClient({ apiUrl, httpAdapter });
   const sessionStore = createSessionStore({ httpClient, secureStore, getNow });
+  const signInLinkStore = createSignInLinkStore({ storage, httpClient, sessionStore, getNow });
   const preferenceStore = createPreferenceStore({ storage });
   const clockStore = createClockStore({ getNow });
 
@@ -19,5 +21,14 @@ export function createAppServices({ adapters, apiUrl, getNow = getSystemTime }) 
     await Promise.all([sessionStore.loadSession(), preferenceStore.loadPreferences()]);
   }
 
-  return { adapters, getNow, httpClient, sessionStore, preferenceStore, clockStore, loadApp };
+  return {
+    adapters,
+    getNow,
+    httpClient,
+    sessionStore,
+    signInLinkStore,
+    preferenceStore,
+    clockStore,
+    loadApp,
+  };
 }

@@ -1,3 +1,7 @@
 import { PinLockScreen } from '@/screens/lock/PinLockScreen';
+import { ResetPinScreen } from '@/screens/lock/ResetPinScreen';
 
-export const LOCK_SCREENS = { PinLock: PinLockScreen };
+/** Every stack that shows `PinUnlockForm` registers these. */
+export const PIN_RESET_SCREENS = { ResetPin: ResetPinScreen };
+
+export const LOCK_SCREENS = { PinLock: PinLockScreen, ...PIN_RESET_SCREENS };

@@ -1,1 +1,3 @@
-export const PLANS_SCREENS = {};
+import { PlansScreen } from '@/screens/plans/PlansScreen';
+
+export const PLANS_SCREENS = { Plans: PlansScreen };

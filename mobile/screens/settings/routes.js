@@ -1,1 +1,3 @@
-export const SETTINGS_SCREENS = {};
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+
+export const SETTINGS_SCREENS = { Settings: SettingsScreen };

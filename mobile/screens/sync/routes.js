@@ -1,1 +1,3 @@
-export const SYNC_SCREENS = {};
+import { SyncScreen } from '@/screens/sync/SyncScreen';
+
+export const SYNC_SCREENS = { Sync: SyncScreen };

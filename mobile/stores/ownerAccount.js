@@ -1,0 +1,57 @@
+import { deleteAccount, putPassword } from '../api/accountApi.js';
+import { postLogout } from '../api/authApi.js';
+import { AppError } from '../errors/AppError.js';
+
+/** The account actions of a signed-in kitchen that only its owner may take. */
+export function createOwnerAccount({ adapters, httpClient, sessionStore }, kitchenServices) {
+  const { kitchenId, client, kitchenStorage, syncStore } = kitchenServices;
+  let isDeletedOnServer = false;
+
+  // Each action can revoke the stored tokens, and a sync that used them would sign the device out.
+  async function runWithoutSync(action) {
+    await syncStore.stopSync();
+    try {
+      await action();
+    } finally {
+      const isSignedIn = sessionStore.getState().session?.kitchenId === kitchenId;
+      if (isSignedIn && !isDeletedOnServer) syncStore.startSync();
+    }
+  }
+
+  async function removeKitchenFromDevice() {
+    const { fileStore, notifier } = adapters;
+    await kitchenStorage.removeAllValues();
+    await fileStore.removeKitchenFiles(kitchenId);
+    const notificationIds = await notifier.getScheduledIds();
+    await Promise.all(notificationIds.map((id) => notifier.cancel(id)));
+  }
+
+  return {
+    /** Adopts the session that `requestSession()` returns, unless it is another account's. */
+    reauthenticateOwner: (requestSession) =>
+      runWithoutSync(async () => {
+        const session = await requestSession();
+        if (session.kitchenId !== kitchenId) {
+          // No copy of the refresh token is kept, so one that is not revoked expires unused.
+          await Promise.allSettled([postLogout(httpClient, session.refreshToken)]);
+          throw new AppError(
+            'wrong_account',
+            `kitchenId must be ${kitchenId}, received ${session.kitchenId}`,
+          );
+        }
+        await sessionStore.saveSession(session);
+      }),
+
+    changePassword: (password) =>
+      runWithoutSync(async () => sessionStore.saveSession(await putPassword(client, password))),
+
+    /** After a failure on the device, another call repeats only the device's part. */
+    deleteKitchen: () =>
+      runWithoutSync(async () => {
+        if (!isDeletedOnServer) await deleteAccount(client);
+        isDeletedOnServer = true;
+        await removeKitchenFromDevice();
+        await sessionStore.endSession();
+      }),
+  };
+}
