@@ -5,6 +5,9 @@ export const STAFF_ROLES = ['manager', 'staff'];
 export const CHECK_PHASES = ['opening', 'closing'];
 export const CHECK_LINKED_LOGS = ['temperature', 'cleaning', 'prove_it'];
 export const CLEANING_FREQUENCIES = ['daily', 'weekly', 'deep'];
+// The safe methods that a cleaning task and a check item link to unless they name another.
+export const DEFAULT_CLEANING_METHOD_KEY = 'cleaning_effectively';
+export const DEFAULT_CHECK_METHOD_KEY = 'opening_closing_checks';
 export const REMINDER_TARGETS = ['temperature', 'opening', 'closing', 'cleaning'];
 export const SKIP_REASONS = ['empty', 'switched_off', 'defrosting'];
 export const LOG_ENTRY_TYPES = ['delivery', 'prep', 'cooling', 'waste'];

@@ -3,6 +3,7 @@
 // `key` determines its record id. `presetKey` is null for a custom item.
 
 import { DEFAULT_INTERVAL_DAYS } from '../cleaning/intervals.js';
+import { DEFAULT_CLEANING_METHOD_KEY } from '../codes.js';
 import { buildBilingualFields, getBilingualText } from '../translations.js';
 import {
   createUsedNamePredicate,
@@ -64,7 +65,7 @@ export function getTaskRow(item, language) {
   const { key, presetKey, frequency } = item;
   const {
     intervalDays = DEFAULT_INTERVAL_DAYS[frequency],
-    safeMethodKey = 'cleaning_effectively',
+    safeMethodKey = DEFAULT_CLEANING_METHOD_KEY,
     method = {},
     precautions = {},
   } = presetKey ? getTaskSuggestion(presetKey) : {};
