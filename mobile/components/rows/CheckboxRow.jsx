@@ -10,6 +10,7 @@ import { CONTROL_HEIGHT, SPACING } from '@/constants/sizes';
  */
 export function CheckboxRow({
   title,
+  titleVariant = 'subtitle',
   subtitle,
   value,
   onChange,
@@ -34,7 +35,7 @@ export function CheckboxRow({
           color={value ? 'success' : color}
         />
         <View style={styles.text}>
-          <AppText variant="subtitle">{title}</AppText>
+          <AppText variant={titleVariant}>{title}</AppText>
           {Boolean(subtitle) && (
             <AppText variant="caption" color={color}>
               {subtitle}
