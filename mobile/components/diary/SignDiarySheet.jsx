@@ -99,7 +99,7 @@ function SignDiaryForm({ businessDate, onClose }) {
       ) : (
         <Notice
           tone="neutral"
-          message={t(features.canWrite ? 'checks.diary.unavailable' : 'checks.readOnly')}
+          message={t(features.canWrite ? 'checks.diary.unavailable' : 'common.readOnly')}
         />
       )}
     </SheetContent>
