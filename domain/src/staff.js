@@ -19,6 +19,11 @@ export function getActiveStaff(recordSet) {
   return getRecords(recordSet, 'staff').filter(isStaffActive);
 }
 
+/** A save resolves a conflict, and must not reactivate someone whom another head deactivated. */
+export function buildStaffChanges(staffMember, changes) {
+  return { active: isStaffActive(staffMember), ...changes };
+}
+
 export function hashPin(pin, kitchenId, iterationCount = PIN_ITERATION_COUNT) {
   const digest = pbkdf2(sha256, pin, kitchenId, { c: iterationCount, dkLen: 32 });
   return `pbkdf2-sha256$${iterationCount}$${bytesToHex(digest)}`;

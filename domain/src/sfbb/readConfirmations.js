@@ -5,9 +5,7 @@ import { groupBy } from '../collections.js';
 import { getPercentage } from '../percentage.js';
 import { getRecords } from '../records/queries.js';
 import { getActiveStaff } from '../staff.js';
-import { haveSameText, isSafeMethodUnreviewed } from './safeMethods.js';
-
-const DEFAULT_SECTION = 'management';
+import { getSafeMethodSection, haveSameText, isSafeMethodUnreviewed } from './safeMethods.js';
 
 /** Pass `method` as it was displayed. `methodWriteId` identifies the text that the person saw. */
 export function buildReadConfirmationFields({ id, version, meta }) {
@@ -49,7 +47,7 @@ export function getReadState(recordSet, method, staffId) {
 
 function getSectionMethods(recordSet, expectedSection) {
   return getRecords(recordSet, 'safeMethods').filter(
-    ({ section = DEFAULT_SECTION }) => section === expectedSection,
+    (method) => getSafeMethodSection(method) === expectedSection,
   );
 }
 

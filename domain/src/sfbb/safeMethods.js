@@ -3,7 +3,7 @@ import { getNextSortIndex } from '../records/writeBuilders.js';
 import { LANGUAGES } from '../text.js';
 import { buildBilingualFields, getBilingualText, getLocalizedText } from '../translations.js';
 
-const TEXT_FIELDS = ['title', 'body', 'correctiveGuidance', 'localProcedure'];
+export const SAFE_METHOD_TEXT_FIELDS = ['title', 'body', 'correctiveGuidance', 'localProcedure'];
 
 // A hyphen before a temperature is a minus sign, as in "-18°C" and "- 18 C".
 const LIST_MARKER = /^(?:-(?!\s*[\d.,]+\s*(?:°|C\b))|[*•]|\d{1,2}[.)])\s+/i;
@@ -29,6 +29,11 @@ export function findSafeMethodByKey(recordSet, safeMethodKey) {
   return getRecords(recordSet, 'safeMethods').find(({ presetKey }) => presetKey === safeMethodKey);
 }
 
+/** `section` is optional in a payload. */
+export function getSafeMethodSection({ section = 'management' }) {
+  return section;
+}
+
 /** True for relevant starter text that no manager has saved. */
 export function isSafeMethodUnreviewed({ presetKey, reviewedAt, notRelevant }) {
   return Boolean(presetKey) && !reviewedAt && !notRelevant;
@@ -37,7 +42,7 @@ export function isSafeMethodUnreviewed({ presetKey, reviewedAt, notRelevant }) {
 /** True when two method payloads display the same text in every language. */
 export function haveSameText(first, second) {
   return LANGUAGES.every((language) =>
-    TEXT_FIELDS.every(
+    SAFE_METHOD_TEXT_FIELDS.every(
       (field) =>
         getLocalizedText(first, field, language).trim() ===
         getLocalizedText(second, field, language).trim(),
@@ -48,13 +53,15 @@ export function haveSameText(first, second) {
 /** Returns the form values `{ title, body, correctiveGuidance, localProcedure }` of `method`. */
 export function getSafeMethodTexts(method, language) {
   return Object.fromEntries(
-    TEXT_FIELDS.map((field) => [field, getBilingualText(method, field, language)]),
+    SAFE_METHOD_TEXT_FIELDS.map((field) => [field, getBilingualText(method, field, language)]),
   );
 }
 
 function buildReviewedFields(method, { texts, language, staffId, now }) {
   const allTexts = { ...getSafeMethodTexts(method, language), ...texts };
-  const textsByField = Object.fromEntries(TEXT_FIELDS.map((field) => [field, allTexts[field]]));
+  const textsByField = Object.fromEntries(
+    SAFE_METHOD_TEXT_FIELDS.map((field) => [field, allTexts[field]]),
+  );
   return { ...buildBilingualFields(textsByField, language), reviewedBy: staffId, reviewedAt: now };
 }
 

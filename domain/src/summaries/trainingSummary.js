@@ -4,8 +4,10 @@ import { getRecords } from '../records/queries.js';
 import { getActiveStaff } from '../staff.js';
 import { normalizeText, sortByText } from '../text.js';
 
-function buildEntries(records, businessDate) {
-  const sortedRecords = [...records]
+/** Returns one person's `entries`, as in `getTrainingSummary`, even if they are deactivated. */
+export function getTrainingEntries(recordSet, staffId, businessDate) {
+  const sortedRecords = getRecords(recordSet, 'trainingRecords')
+    .filter((record) => record.staffId === staffId)
     .sort((first, second) => compareValues(first.completedOn, second.completedOn))
     .reverse();
   const recordsByCourse = groupBy(sortedRecords, ({ course }) => normalizeText(course));
@@ -22,13 +24,9 @@ function buildEntries(records, businessDate) {
  * earlier record counts as neither expired nor expiring.
  */
 export function getTrainingSummary(recordSet, businessDate) {
-  const recordsByStaffId = groupBy(
-    getRecords(recordSet, 'trainingRecords'),
-    ({ staffId }) => staffId,
-  );
   const byStaff = sortByText(getActiveStaff(recordSet), ({ name }) => name).map((staffMember) => ({
     staffMember,
-    entries: buildEntries(recordsByStaffId.get(staffMember.id) ?? [], businessDate),
+    entries: getTrainingEntries(recordSet, staffMember.id, businessDate),
   }));
   const allEntries = byStaff.flatMap(({ entries }) => entries);
   const latestEntries = allEntries.filter(({ isRenewed }) => !isRenewed);
