@@ -20,7 +20,7 @@ export function SafeMethodLink({ safeMethodKey, isCompact = false }) {
     label: t('safeMethods.link', { title: formatText(method, 'title') }),
     onPress() {
       Keyboard.dismiss();
-      navigation.navigate('SafeMethod', { methodId: method.id, isLinked: true });
+      navigation.navigate('SafeMethod', { methodId: method.id });
     },
   };
   if (isCompact) return <IconAction color="primary" {...buttonProps} />;
