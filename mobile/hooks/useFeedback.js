@@ -8,7 +8,7 @@ import { getErrorMessage } from '@/i18n/errorMessages';
  * - `hideMessage()` removes it.
  * - `showError(error)` shows the translation of `error.code`.
  * - `requestConfirmation({ title, message, confirmLabel, cancelLabel?, isDestructive? })` resolves
- *   to true when the user confirms.
+ *   to true when the user confirms. `prefersCancel` makes Cancel the main button.
  */
 export function useFeedback() {
   const feedback = useContext(FeedbackContext);

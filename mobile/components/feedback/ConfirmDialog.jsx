@@ -13,6 +13,7 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   isDestructive,
+  prefersCancel,
   onAnswer,
 }) {
   const { t } = useTranslation();
@@ -37,12 +38,13 @@ export function ConfirmDialog({
           {Boolean(message) && <AppText color="secondaryText">{message}</AppText>}
         </ScrollView>
         <ActionButton
+          variant={prefersCancel ? 'outlined' : 'filled'}
           label={confirmLabel}
           tone={isDestructive ? 'error' : 'primary'}
           onPress={() => onAnswer(true)}
         />
         <ActionButton
-          variant="outlined"
+          variant={prefersCancel ? 'filled' : 'outlined'}
           label={cancelLabel ?? t('common.cancel')}
           onPress={() => onAnswer(false)}
         />
