@@ -2,11 +2,16 @@ import { MINUTE_MS } from '@apronlog/domain';
 import { useEffect } from 'react';
 import { useAppServices, useKitchenServices } from '@/hooks/store/useServices';
 import { useForeground } from '@/hooks/useForeground';
+import { useNotificationSchedule } from '@/notifications/useNotificationSchedule';
+import { useNotificationTapListener } from '@/notifications/useNotificationTaps';
 
-/** Runs sync, the clock and the idle lock for as long as the kitchen is open. */
+/** Runs sync, the clock, the idle lock and notifications for as long as the kitchen is open. */
 export function useKitchenLifecycle() {
   const { adapters, clockStore } = useAppServices();
   const { syncStore, lockStore } = useKitchenServices();
+
+  useNotificationSchedule();
+  useNotificationTapListener();
 
   useEffect(() => {
     syncStore.startSync();

@@ -128,6 +128,13 @@ export function describeFlag(flag, context) {
   };
 }
 
+/** For an open `flag`: "Salad fridge was 7.2°C. Re-check it now." */
+export function describeNextStep(flag, context) {
+  const description = describeFlag(flag, context);
+  const { summary } = description.failedRecheck ?? description;
+  return `${summary} ${context.t(`flags.notice.${flag.state}`)}`;
+}
+
 function describeRecheck(flag, action, { t, formatters, recordSet }) {
   if (typeof action.recheckValueC !== 'number') {
     return action.recheckImpossible ? t('flags.timeline.recheckImpossible') : null;

@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabBar } from '@/navigation/TabBar';
+import { useNotificationPermission } from '@/notifications/useNotificationPermission';
+import { useNotificationTapNavigation } from '@/notifications/useNotificationTaps';
 import { CleaningScreen } from '@/screens/cleaning/CleaningScreen';
 import { DiaryScreen } from '@/screens/diary/DiaryScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
@@ -13,6 +15,10 @@ function renderTabBar(props) {
 }
 
 export function MainTabs() {
+  // The tabs mount after Setup and the first PIN, and stay mounted under every other screen.
+  useNotificationPermission();
+  useNotificationTapNavigation();
+
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       <Tabs.Screen name="Home" component={HomeScreen} />

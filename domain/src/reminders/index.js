@@ -1,0 +1,2 @@
+export { listNotifications } from './notifications.js';
+export { getReminderErrors, getReminders } from './reminders.js';

@@ -1,0 +1,16 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useNotificationStore } from '@/notifications/useNotificationStore';
+
+/** Shows the system's permission prompt the first time that it mounts on a device. */
+export function useNotificationPermission() {
+  const { t } = useTranslation();
+  const { showError } = useFeedback();
+  const notificationStore = useNotificationStore();
+
+  const requestPermission = useEffectEvent(() => {
+    notificationStore.requestPermissionOnce(t('reminders.title')).catch(showError);
+  });
+  useEffect(() => requestPermission(), []);
+}
