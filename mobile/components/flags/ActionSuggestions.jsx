@@ -1,9 +1,11 @@
+import { useContext, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@/components/buttons/Touchable';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { RADIUS, SPACING } from '@/constants/sizes';
+import { RevealViewContext } from '@/contexts/LayoutContexts';
 import { useColors } from '@/hooks/useColors';
 
 /** Returns `text` with `sentence` at its end if `isIncluded`, and otherwise without it. */
@@ -16,10 +18,17 @@ export function setSentenceIncluded(text, sentence, isIncluded) {
 export function ActionSuggestions({ suggestions, value, onChange }) {
   const { t, i18n } = useTranslation();
   const colors = useColors();
+  const revealView = useContext(RevealViewContext);
+  const viewRef = useRef(null);
   if (suggestions.length === 0) return null;
 
   return (
-    <View style={styles.list}>
+    // On a small phone the list mounts below the visible part of the sheet.
+    <View
+      ref={viewRef}
+      onLayout={() => viewRef.current && revealView(viewRef.current)}
+      style={styles.list}
+    >
       <AppText variant="caption" color="secondaryText">
         {t('flags.form.suggestions')}
       </AppText>

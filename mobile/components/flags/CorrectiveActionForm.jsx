@@ -2,14 +2,18 @@ import {
   ACTION_TYPES,
   buildActionFields,
   getActionSuggestions,
+  getRecordReference,
   getRecordSubject,
   getTextError,
+  isCoolingUnfinished,
   isTemperatureInRange,
   MIN_ACTION_DESCRIPTION_LENGTH,
   parseTemperature,
+  RECHECK_DELAY_MINUTES,
   RECHECK_DESCRIPTIONS,
   TEXT_LIMITS,
 } from '@apronlog/domain';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/buttons/ActionButton';
 import { ActionSuggestions, setSentenceIncluded } from '@/components/flags/ActionSuggestions';
@@ -47,7 +51,7 @@ function RecheckFields({ form, equipment }) {
 
   function getOutcomeHint() {
     const { valueC, errorCode } = parseTemperature(recheck);
-    if (errorCode) return null;
+    if (errorCode) return t('flags.form.recheckLater', { minutes: RECHECK_DELAY_MINUTES });
     const isInRange = isTemperatureInRange(equipment.kind, valueC);
     return isInRange ? t('flags.form.resolves') : t('flags.form.staysOpen');
   }
@@ -85,6 +89,7 @@ function RecheckFields({ form, equipment }) {
 /** `equipment` is the item of a temperature flag. `onSave` takes `correctiveActions` fields. */
 export function CorrectiveActionForm({ flag, equipment, onSave }) {
   const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
   const context = useDescriptionContext();
   const confirmPlausible = usePlausibilityCheck();
   const subject = getRecordSubject(context.recordSet, flag.record);
@@ -120,6 +125,13 @@ export function CorrectiveActionForm({ flag, equipment, onSave }) {
       }
     >
       <FlagGuidance subject={subject} />
+      {isCoolingUnfinished(context.recordSet, flag.record) && (
+        <ActionButton
+          variant="outlined"
+          label={t('flags.form.finishCooling')}
+          onPress={() => navigation.navigate('CoolingFinish', getRecordReference(flag.record))}
+        />
+      )}
       <ChoiceField
         label={
           flag.actions.length > 0 ? t('flags.form.nextActionType') : t('flags.form.actionType')
@@ -128,6 +140,7 @@ export function CorrectiveActionForm({ flag, equipment, onSave }) {
         {...form.getFieldProps('actionType')}
       />
       <ActionSuggestions
+        key={form.values.actionType}
         suggestions={getActionSuggestions(subject, form.values.actionType)}
         {...form.getFieldProps('description')}
       />

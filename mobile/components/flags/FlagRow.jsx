@@ -28,7 +28,7 @@ export function FlagRow({ flag, onPress }) {
       tone={stateStyle.tone}
       title={title}
       time={formatters.formatTimestamp(flag.raisedAt)}
-      description={`${actionText} · ${getStaffName((action ?? flag.record).staffId)}`}
+      description={`${actionText.replace(/\.$/, '')} · ${getStaffName((action ?? flag.record).staffId)}`}
       badges={[{ label: state, ...stateStyle }]}
       onPress={onPress === undefined ? openDetail : onPress}
     />

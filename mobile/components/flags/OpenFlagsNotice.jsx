@@ -5,13 +5,7 @@ import { Notice } from '@/components/common/Notice';
 import { CorrectiveActionSheet } from '@/components/flags/CorrectiveActionSheet';
 import { useOpenFlags } from '@/components/flags/useFlags';
 import { useDescriptionContext } from '@/components/records/useDescriptionContext';
-import { describeFlag } from '@/i18n/flagDescriptions';
-
-function describeNextStep(flag, context) {
-  const description = describeFlag(flag, context);
-  const { summary } = description.failedRecheck ?? description;
-  return `${summary} ${context.t(`flags.notice.${flag.state}`)}`;
-}
+import { describeNextStep } from '@/i18n/flagDescriptions';
 
 /** Counts the open flags and leads to the most urgent one. It renders nothing without one. */
 export function OpenFlagsNotice() {

@@ -82,19 +82,20 @@ function describeWithdrawal({ logType, record }, { t, formatters }) {
 
 function createWithdrawalEntry(flag, context) {
   const { record } = flag;
-  const { staffId, createdAt } = [
+  const { staffId, createdAt, correction } = [
     record,
     ...getAllLinkedRecords(context.recordSet, 'coolingCompletions', record),
   ]
     .flatMap(getRecordHistory)
     .sort((first, second) => compareValues(first.createdAt, second.createdAt))
     .at(-1);
+  const reason = correction && context.formatters.formatText(correction, 'reason');
   return {
     ...FLAG_STATE_STYLES.withdrawn,
     key: 'withdrawn',
     timestamp: createdAt,
     title: context.t('flags.states.withdrawn'),
-    description: describeWithdrawal(flag, context),
+    description: [describeWithdrawal(flag, context), reason].filter(Boolean).join('\n'),
     staffId,
   };
 }

@@ -1,20 +1,16 @@
-import { isFlagOpen, RECHECK_DELAY_MINUTES } from '@apronlog/domain';
+import { isFlagOpen } from '@apronlog/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFlag } from '@/components/flags/useFlags';
 import { useRecordWriter } from '@/hooks/store/useRecords';
 import { useAdapters } from '@/hooks/store/useServices';
-import { useFeedback } from '@/hooks/useFeedback';
 
 /**
  * The state of a sheet that adds an action to the flag at `reference`. `openFlag` is null once the
  * flag has closed, on any device. `onClose` is called once per flag.
  */
 export function useFlagSheet(reference, { onClose, onRecheckFailed }) {
-  const { t } = useTranslation();
   const { haptics } = useAdapters();
-  const { showMessage } = useFeedback();
   const recordWriter = useRecordWriter();
   const isFocused = useIsFocused();
   const flag = useFlag(reference);
@@ -40,12 +36,8 @@ export function useFlagSheet(reference, { onClose, onRecheckFailed }) {
       onRecheckFailed();
       return;
     }
+    // A snackbar would cover the keypad of the next reading in a pass.
     haptics.playFeedback('success');
-    showMessage(
-      fields.resolved
-        ? t('flags.saved.resolved')
-        : t('flags.saved.awaitingRecheck', { minutes: RECHECK_DELAY_MINUTES }),
-    );
     closeSheet();
   }
 

@@ -8,30 +8,33 @@ import { ScrollArea } from '@/components/layout/ScrollArea';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/sizes';
 import { SheetContext } from '@/contexts/LayoutContexts';
 
-/** The layout inside a `BottomSheet`: heading, scrolling `children` and a fixed `footer`. */
+/**
+ * The layout inside a `BottomSheet`: a heading, `children` and a fixed `footer`. The heading scrolls
+ * too, since a long one would leave no room for a field above the keyboard.
+ */
 export function SheetContent({ title, subtitle, icon, tone, footer, children }) {
   const { t } = useTranslation();
   const { requestDismiss } = useContext(SheetContext);
 
   return (
     <>
-      <View style={styles.header}>
-        {icon && <IconTile icon={icon} tone={tone} />}
-        <View style={styles.titles}>
-          <AppText role="heading" variant="title" numberOfLines={3}>
-            {title}
-          </AppText>
-          {Boolean(subtitle) && (
-            <AppText variant="caption" color="secondaryText">
-              {subtitle}
+      <ScrollArea persistentScrollbar style={styles.scrollArea} contentStyle={styles.content}>
+        <View style={styles.header}>
+          {icon && <IconTile icon={icon} tone={tone} />}
+          <View style={styles.titles}>
+            <AppText role="heading" variant="title">
+              {title}
             </AppText>
+            {Boolean(subtitle) && (
+              <AppText variant="caption" color="secondaryText">
+                {subtitle}
+              </AppText>
+            )}
+          </View>
+          {requestDismiss && (
+            <IconAction icon="close" label={t('common.close')} onPress={requestDismiss} />
           )}
         </View>
-        {requestDismiss && (
-          <IconAction icon="close" label={t('common.close')} onPress={requestDismiss} />
-        )}
-      </View>
-      <ScrollArea style={styles.scrollArea} contentStyle={styles.content}>
         {children}
       </ScrollArea>
       {footer && <View style={styles.footer}>{footer}</View>}
@@ -44,12 +47,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    paddingTop: SPACING.md,
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.sm,
+    marginRight: -SPACING.sm,
   },
   titles: { flex: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
-  scrollArea: { flexGrow: 0 },
+  scrollArea: { flexGrow: 0, marginTop: SPACING.sm },
   content: { paddingVertical: SPACING.sm },
   footer: {
     gap: SPACING.sm,

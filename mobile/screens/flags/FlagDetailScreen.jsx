@@ -19,11 +19,11 @@ import { useLoadedPeriod } from '@/hooks/store/useLoadedPeriod';
 import { describeFlag } from '@/i18n/flagDescriptions';
 
 function FlagSummary({ flag }) {
-  const { title, problem, state } = describeFlag(flag, useDescriptionContext());
+  const { name, problem, state } = describeFlag(flag, useDescriptionContext());
   return (
     <SurfaceCard style={styles.summary}>
       <AppText role="heading" variant="headline">
-        {title}
+        {name}
       </AppText>
       <AppText color="secondaryText">{problem}</AppText>
       <StatusBadge label={state} {...FLAG_STATE_STYLES[flag.state]} />
