@@ -12,6 +12,7 @@ export function CheckboxRow({
   title,
   titleVariant = 'subtitle',
   subtitle,
+  subtitleLineCount,
   value,
   onChange,
   color = 'secondaryText',
@@ -37,7 +38,7 @@ export function CheckboxRow({
         <View style={styles.text}>
           <AppText variant={titleVariant}>{title}</AppText>
           {Boolean(subtitle) && (
-            <AppText variant="caption" color={color}>
+            <AppText variant="caption" color={color} numberOfLines={subtitleLineCount}>
               {subtitle}
             </AppText>
           )}
