@@ -6,14 +6,14 @@ import { useRecordSet } from '@/hooks/store/useRecords';
 import { CheckItemRow } from '@/screens/checks/CheckItemRow';
 import { NotApplicableSheet } from '@/screens/checks/NotApplicableSheet';
 
-export function CheckList({ items, draft, onResultChange }) {
+export function CheckList({ items, draft, onResultChange, onReasonChange }) {
   const recordSet = useRecordSet();
   const now = useNow();
   const findingsByLog = useMemo(() => getLinkedLogFindings(recordSet, now), [recordSet, now]);
   const [reasonItem, setReasonItem] = useState(null);
 
   function handleReasonChange(result) {
-    onResultChange(reasonItem.id, result);
+    onReasonChange(reasonItem.id, result);
     setReasonItem(null);
   }
 

@@ -1,4 +1,5 @@
 import { buildSignoffFields, getCheckDraftProgress, getCheckItems } from '@apronlog/domain';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/buttons/ActionButton';
 import { AppText } from '@/components/common/AppText';
@@ -13,6 +14,7 @@ import { useRecordSet, useRecordWriter } from '@/hooks/store/useRecords';
 import { useAdapters } from '@/hooks/store/useServices';
 import { useActiveStaff } from '@/hooks/store/useStaff';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { isWithinDoubleTap } from '@/hooks/useDoubleTapGuard';
 import { CheckList } from '@/screens/checks/CheckList';
 import { NoCheckItemsPlaceholder } from '@/screens/checks/NoCheckItemsPlaceholder';
 import { useCheckDraft } from '@/screens/checks/useCheckDraft';
@@ -35,6 +37,23 @@ export function UnsignedChecks({ phase, businessDate, onSigned, ...screenProps }
     onSigned();
     await clearDraft();
   });
+
+  // The reason sheet closes on the first tap of a double tap. The second must not reach the item
+  // or the Sign off button beneath it.
+  const reasonSavedMsRef = useRef(-Infinity);
+
+  function handleReasonChange(itemId, result) {
+    reasonSavedMsRef.current = Date.now();
+    setResult(itemId, result);
+  }
+
+  function handleResultChange(itemId, result) {
+    if (!isWithinDoubleTap(reasonSavedMsRef.current)) setResult(itemId, result);
+  }
+
+  function handleSignOff() {
+    if (!isWithinDoubleTap(reasonSavedMsRef.current)) signChecks();
+  }
 
   if (items.length === 0) {
     return (
@@ -60,7 +79,7 @@ export function UnsignedChecks({ phase, businessDate, onSigned, ...screenProps }
         label={t('checks.signOff')}
         isDisabled={!canSign}
         isLoading={isSigning}
-        onPress={signChecks}
+        onPress={handleSignOff}
       />
     </>
   );
@@ -73,7 +92,12 @@ export function UnsignedChecks({ phase, businessDate, onSigned, ...screenProps }
       <ReadOnlyNotice />
       <ClosedDayNotice />
       <LoadingBoundary loader={loader}>
-        <CheckList items={items} draft={draft} onResultChange={setResult} />
+        <CheckList
+          items={items}
+          draft={draft}
+          onResultChange={handleResultChange}
+          onReasonChange={handleReasonChange}
+        />
       </LoadingBoundary>
     </Screen>
   );

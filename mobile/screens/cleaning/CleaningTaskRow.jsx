@@ -9,6 +9,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useDueDateText } from '@/screens/cleaning/useDueDateText';
 import { useTaskCompletion } from '@/screens/cleaning/useTaskCompletion';
 
 /** Every prop is a primitive or a stored record, so completing one task renders only its row. */
@@ -22,11 +23,12 @@ export const CleaningTaskRow = memo(function CleaningTaskRow({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate, formatDay, formatText, formatTime } = useFormatters();
+  const { formatDate, formatText, formatTime } = useFormatters();
   const { showMessage } = useFeedback();
   const { features } = usePlan();
   const getStaffName = useStaffNames();
   const { completeTask, voidCompletion, voidSheet } = useTaskCompletion(task);
+  const dueDateText = useDueDateText(dueDate);
   const title = formatText(task, 'name');
 
   function openTask() {
@@ -45,7 +47,7 @@ export const CleaningTaskRow = memo(function CleaningTaskRow({
 
   function getSubtitle() {
     if (status === 'overdue') return t('cleaning.daysOverdue', { count: daysLate });
-    if (status === 'upcoming') return formatDay(dueDate);
+    if (status === 'upcoming') return dueDateText;
     if (!lastCompletion) return t('cleaning.neverDone');
     const name = getStaffName(lastCompletion.staffId);
     if (status === 'due') {
@@ -63,6 +65,8 @@ export const CleaningTaskRow = memo(function CleaningTaskRow({
       <CheckboxRow
         title={title}
         subtitle={getSubtitle()}
+        // A constant height keeps the rows below from moving between quick taps.
+        subtitleLineCount={1}
         value={status === 'done'}
         onChange={handleChange}
         color={status === 'overdue' ? 'error' : undefined}

@@ -8,6 +8,7 @@ import { SurfaceCard } from '@/components/common/SurfaceCard';
 import { SafeMethodLink } from '@/components/safeMethods/SafeMethodLink';
 import { SPACING } from '@/constants/sizes';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useDueDateText } from '@/screens/cleaning/useDueDateText';
 
 function getBadgeProps(t, { status = 'archived', daysLate = 0 } = {}) {
   return {
@@ -19,10 +20,27 @@ function getBadgeProps(t, { status = 'archived', daysLate = 0 } = {}) {
   }[status];
 }
 
+function TaskSchedule({ taskStatus: { task, status, dueDate } }) {
+  const { t } = useTranslation();
+  const dueDateText = useDueDateText(dueDate);
+  return (
+    <View style={styles.schedule}>
+      <LabeledValue
+        label={t(status === 'overdue' ? 'cleaning.task.wasDue' : 'cleaning.task.nextDue')}
+        value={dueDateText}
+      />
+      <LabeledValue
+        label={t('cleaning.task.repeats')}
+        value={t('cleaning.interval', { count: task.intervalDays })}
+      />
+    </View>
+  );
+}
+
 /** `taskStatus` is undefined for an archived `task`. */
 export function TaskOverview({ task, taskStatus }) {
   const { t } = useTranslation();
-  const { formatDay, formatText } = useFormatters();
+  const { formatText } = useFormatters();
   const method = formatText(task, 'method');
   const precautions = formatText(task, 'precautions');
 
@@ -34,20 +52,7 @@ export function TaskOverview({ task, taskStatus }) {
         </AppText>
         <StatusBadge {...getBadgeProps(t, taskStatus)} />
       </View>
-      {taskStatus && (
-        <View style={styles.schedule}>
-          <LabeledValue
-            label={t(
-              taskStatus.status === 'overdue' ? 'cleaning.task.wasDue' : 'cleaning.task.nextDue',
-            )}
-            value={formatDay(taskStatus.dueDate)}
-          />
-          <LabeledValue
-            label={t('cleaning.task.repeats')}
-            value={t('cleaning.interval', { count: task.intervalDays })}
-          />
-        </View>
-      )}
+      {taskStatus && <TaskSchedule taskStatus={taskStatus} />}
       {Boolean(method) && <LabeledValue label={t('cleaning.fields.method')} value={method} />}
       {Boolean(precautions) && (
         <Notice
