@@ -18,14 +18,6 @@ export function createOwnerAccount({ adapters, httpClient, sessionStore }, kitch
     }
   }
 
-  async function removeKitchenFromDevice() {
-    const { fileStore, notifier } = adapters;
-    await kitchenStorage.removeAllValues();
-    await fileStore.removeKitchenFiles(kitchenId);
-    const notificationIds = await notifier.getScheduledIds();
-    await Promise.all(notificationIds.map((id) => notifier.cancel(id)));
-  }
-
   return {
     /** Adopts the session that `requestSession()` returns, unless it is another account's. */
     reauthenticateOwner: (requestSession) =>
@@ -50,7 +42,9 @@ export function createOwnerAccount({ adapters, httpClient, sessionStore }, kitch
       runWithoutSync(async () => {
         if (!isDeletedOnServer) await deleteAccount(client);
         isDeletedOnServer = true;
-        await removeKitchenFromDevice();
+        await kitchenStorage.removeAllValues();
+        await adapters.fileStore.removeKitchenFiles(kitchenId);
+        // `useNotificationSchedule` cancels the kitchen's notifications when its session ends.
         await sessionStore.endSession();
       }),
   };

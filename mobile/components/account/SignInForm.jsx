@@ -17,11 +17,19 @@ function getErrors({ email, password }) {
  * A screen that calls `onSubmit({ email, password })`, or mails a link for the route `linkPurpose`.
  * With `resetPurpose` it also offers a link for a forgotten password.
  */
-export function SignInForm({ title, message, notice, linkPurpose, resetPurpose, onSubmit }) {
+export function SignInForm({
+  title,
+  message,
+  notice,
+  initialEmail = '',
+  linkPurpose,
+  resetPurpose,
+  onSubmit,
+}) {
   const { t } = useTranslation();
   const [linkRequest, setLinkRequest] = useState(null);
   const form = useRequestForm({
-    initialValues: { email: '', password: '' },
+    initialValues: { email: initialEmail, password: '' },
     getErrors,
     onSubmit: ({ email, password }) => onSubmit({ email: normalizeEmail(email), password }),
   });

@@ -7,11 +7,12 @@ import { useOwnerSignIn } from '@/components/account/useOwnerSignIn';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/layout/Screen';
 import { NewPinPad } from '@/components/staff/NewPinPad';
-import { useRecords, useRecordWriter } from '@/hooks/store/useRecords';
+import { useRecordWriter } from '@/hooks/store/useRecords';
 import { useKitchenId, useOwnerUserId } from '@/hooks/store/useServices';
 import { useLockState } from '@/hooks/store/useStaff';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useOtherActiveStaff } from '@/screens/staff/useOtherActiveStaff';
 
 /** Changes the owner's PIN and goes back. It never unlocks: the new PIN must still be typed. */
 export function ResetPinScreen({ navigation, route }) {
@@ -20,7 +21,7 @@ export function ResetPinScreen({ navigation, route }) {
   const recordWriter = useRecordWriter();
   const kitchenId = useKitchenId();
   const ownerUserId = useOwnerUserId();
-  const otherStaff = useRecords('staff').filter(({ id }) => id !== ownerUserId);
+  const otherStaff = useOtherActiveStaff(ownerUserId);
   const isInspecting = useLockState((state) => state.isInspecting);
   const ownerSignIn = useOwnerSignIn();
 

@@ -29,12 +29,20 @@ export function usePurchases() {
     });
   }
 
+  /** Returns the purchased plan, or null when the receipt must be sent again. */
+  async function sendReceipt(receipt) {
+    try {
+      return (await postPurchase(client, receipt)).plan;
+    } catch (error) {
+      if (isPermanentError(error)) throw error;
+      return null;
+    }
+  }
+
   async function submitPurchase({ receipt }) {
-    const { plan } = await postPurchase(client, receipt).catch((error) => {
-      setIsUnconfirmed(!isPermanentError(error));
-      throw error;
-    });
-    setIsUnconfirmed(false);
+    const plan = await sendReceipt(receipt);
+    setIsUnconfirmed(!plan);
+    if (!plan) return;
     await syncStore.syncNow();
     const isPulled = recordStore.getState().syncState.entitlement.plan === plan;
     const messageKey = isPulled ? 'plans.purchased' : 'plans.awaitingSync';

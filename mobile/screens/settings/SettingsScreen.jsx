@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { AppText } from '@/components/common/AppText';
 import { SectionHeading } from '@/components/common/SectionHeading';
 import { Screen } from '@/components/layout/Screen';
@@ -8,6 +9,7 @@ import { RowGroup } from '@/components/rows/RowGroup';
 import { useSyncSummary } from '@/components/sync/useSyncSummary';
 import { useOwnerUserId } from '@/hooks/store/useServices';
 import { useActiveStaff, useCanConfigure, useIsManager } from '@/hooks/store/useStaff';
+import { useNotificationStore } from '@/notifications/useNotificationStore';
 import { PreferenceFields } from '@/screens/settings/PreferenceFields';
 import { useSignOut } from '@/screens/settings/useSignOut';
 
@@ -19,6 +21,10 @@ export function SettingsScreen({ navigation }) {
   const planStatus = usePlanStatus();
   const syncSummary = useSyncSummary();
   const requestSignOut = useSignOut();
+  const isPermissionDenied = useStore(
+    useNotificationStore(),
+    (state) => state.permissionStatus === 'denied',
+  );
 
   function renderLink(routeName, rowProps) {
     return (
@@ -49,7 +55,11 @@ export function SettingsScreen({ navigation }) {
       )}
       <SectionHeading title={t('settings.groups.device')} />
       <RowGroup>
-        {renderLink('Reminders', { icon: 'bell-outline' })}
+        {renderLink('Reminders', {
+          icon: 'bell-outline',
+          subtitle: isPermissionDenied && t('reminders.permission.denied'),
+          subtitleColor: 'warning',
+        })}
         {renderLink('Probe', { icon: 'bluetooth' })}
         {renderStatusLink('Sync', syncSummary)}
       </RowGroup>

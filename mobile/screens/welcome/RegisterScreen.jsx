@@ -41,7 +41,7 @@ export function RegisterScreen({ navigation }) {
         <ActionButton
           variant="outlined"
           label={t('account.signIn.title')}
-          onPress={() => navigation.replace('SignIn')}
+          onPress={() => navigation.replace('SignIn', { email: form.values.email })}
         />
       )}
     </Screen>

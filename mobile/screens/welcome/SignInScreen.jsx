@@ -5,7 +5,7 @@ import { LinkRedemption } from '@/components/account/LinkRedemption';
 import { SignInForm } from '@/components/account/SignInForm';
 import { useAppServices } from '@/hooks/store/useServices';
 
-/** `route.params.token` is the token of an opened sign-in link. */
+/** `route.params` may hold the `token` of an opened sign-in link, or an `email` to start with. */
 export function SignInScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { httpClient, sessionStore, signInLinkStore } = useAppServices();
@@ -32,6 +32,7 @@ export function SignInScreen({ navigation, route }) {
     <SignInForm
       title={t('account.signIn.title')}
       message={t('account.signIn.message')}
+      initialEmail={route.params?.email}
       linkPurpose="SignIn"
       resetPurpose="ResetPassword"
       onSubmit={signInWithPassword}
