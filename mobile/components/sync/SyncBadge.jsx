@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Touchable } from '@/components/buttons/Touchable';
 import { StatusBadge } from '@/components/common/StatusBadge';
 import { getSyncBadge } from '@/components/sync/syncBadges';
-import { RADIUS } from '@/constants/sizes';
+import { RADIUS, TEXT_STYLES, TOUCH_TARGET_SIZE } from '@/constants/sizes';
 import { useUnsyncedItems } from '@/hooks/store/useSync';
 
 /** Counts unsynced writes and uploads, and opens Sync. It renders nothing when there are none. */
@@ -21,5 +21,10 @@ export function SyncBadge() {
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', borderRadius: RADIUS.md },
+  // The negative margin keeps the rows below from moving each time the badge appears.
+  target: {
+    justifyContent: 'center',
+    marginVertical: (TEXT_STYLES.label.lineHeight - TOUCH_TARGET_SIZE) / 2,
+    borderRadius: RADIUS.md,
+  },
 });

@@ -10,3 +10,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 2000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 60 }),
 }));
+
+// React captures a stack for each element in development, and Jest raises the depth to 100.
+Error.stackTraceLimit = 10;
