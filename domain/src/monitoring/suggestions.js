@@ -162,12 +162,14 @@ export const RECHECK_DESCRIPTIONS = {
   },
 };
 
+/** `changeType` is the correction that a reason fits: of a 'value', a 'void' or a 'restore'. */
 export const CORRECTION_REASON_SUGGESTIONS = [
-  { en: 'Typing mistake', tr: 'Yazım hatası' },
-  { en: 'Logged against the wrong item', tr: 'Yanlış yere kaydedildi' },
-  { en: 'Logged twice', tr: 'İki kez kaydedildi' },
-  { en: 'Logged by mistake', tr: 'Yanlışlıkla kaydedildi' },
-  { en: 'Added a missing detail', tr: 'Eksik bilgi eklendi' },
+  { changeType: 'value', en: 'Typing mistake', tr: 'Yazım hatası' },
+  { changeType: 'void', en: 'Logged against the wrong item', tr: 'Yanlış yere kaydedildi' },
+  { changeType: 'void', en: 'Logged twice', tr: 'İki kez kaydedildi' },
+  { changeType: 'void', en: 'Logged by mistake', tr: 'Yanlışlıkla kaydedildi' },
+  { changeType: 'value', en: 'Added a missing detail', tr: 'Eksik bilgi eklendi' },
+  { changeType: 'restore', en: 'The record was right', tr: 'Kayıt doğruydu' },
 ];
 
 /** Lists `{ en, tr }` sentences. A delivery has none for a thermostat or an engineer. */

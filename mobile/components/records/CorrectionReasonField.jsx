@@ -8,13 +8,12 @@ export function getCorrectionReasonError(reason, t) {
   return error?.code === 'required' ? t('records.change.reasonRequired') : error;
 }
 
-/** One-tap suggestions above the editable text. */
-export function CorrectionReasonField({ value, onChange, ...textFieldProps }) {
+/** The one-tap suggestions of `changeType`, above the editable text. */
+export function CorrectionReasonField({ changeType, value, onChange, ...textFieldProps }) {
   const { t, i18n } = useTranslation();
-  const options = CORRECTION_REASON_SUGGESTIONS.map(({ [i18n.language]: text }) => ({
-    value: text,
-    label: text,
-  }));
+  const options = CORRECTION_REASON_SUGGESTIONS.filter((item) => item.changeType === changeType)
+    .map((item) => item[i18n.language])
+    .map((text) => ({ value: text, label: text }));
   return (
     <>
       <ChoiceField

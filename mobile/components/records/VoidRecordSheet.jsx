@@ -18,7 +18,7 @@ function VoidRecordForm({ record, onSaved }) {
   const recordWriter = useRecordWriter();
   const { title } = describeRecord(getRecordContent(record), useDescriptionContext());
   const voided = !record.voided;
-  const keyPrefix = voided ? 'records.void' : 'records.restore';
+  const changeType = voided ? 'void' : 'restore';
 
   const form = useForm({
     initialValues: { reason: '' },
@@ -31,7 +31,7 @@ function VoidRecordForm({ record, onSaved }) {
 
   return (
     <SheetContent
-      title={t(`${keyPrefix}.title`)}
+      title={t(`records.${changeType}.title`)}
       subtitle={title}
       footer={
         <ActionButton
@@ -41,8 +41,8 @@ function VoidRecordForm({ record, onSaved }) {
         />
       }
     >
-      <AppText color="secondaryText">{t(`${keyPrefix}.message`)}</AppText>
-      <CorrectionReasonField {...form.getFieldProps('reason')} />
+      <AppText color="secondaryText">{t(`records.${changeType}.message`)}</AppText>
+      <CorrectionReasonField changeType={changeType} {...form.getFieldProps('reason')} />
     </SheetContent>
   );
 }

@@ -30,17 +30,16 @@ export function useArchiveDays({ toDate, recordType }) {
   const loader = useLoader(
     useCallback(async () => {
       const filter = { recordType, now: clockStore.getState().now };
-      let dayCount = 0;
       let recordCount = 0;
       for (const batchDates of splitIntoChunks(dates, BATCH_DAY_COUNT)) {
         await recordStore.loadDays(batchDates);
-        dayCount += batchDates.length;
+        const dayCount = dates.indexOf(batchDates.at(-1)) + 1;
+        setLoadedDayCount((currentCount) => Math.max(currentCount, dayCount));
         recordCount += batchDates.flatMap((date) =>
           getArchiveRecords(recordStore.getState().recordSet, date, filter),
         ).length;
         if (recordCount >= requestedRecordCount) break;
       }
-      setLoadedDayCount(dayCount);
     }, [clockStore, recordStore, dates, recordType, requestedRecordCount]),
   );
 

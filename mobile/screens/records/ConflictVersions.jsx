@@ -25,7 +25,7 @@ function formatOmittedAllergens(record, { payload }, t) {
 }
 
 /** Shows how the heads of `record` differ, and lets a manager keep one. */
-export function ConflictVersions({ record }) {
+export function ConflictVersions({ record, onResolved }) {
   const context = useDescriptionContext();
   const { t, formatters } = context;
   const recordWriter = useRecordWriter();
@@ -55,6 +55,7 @@ export function ConflictVersions({ record }) {
       buildConflictResolutionWrite(writeContext, record, head),
     ]);
     showMessage(t('records.conflict.kept', { number }));
+    onResolved();
   });
 
   function renderVersion({ head, number, fields, allergens }) {

@@ -47,6 +47,7 @@ function RecordChangeForm({ editor, currentRecord }) {
       )}
       {isCorrection ? (
         <CorrectionReasonField
+          changeType="value"
           hint={t('records.change.correctionNotice')}
           {...form.getFieldProps('correctionReason')}
         />

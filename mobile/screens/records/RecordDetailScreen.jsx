@@ -75,7 +75,7 @@ export function RecordDetail({ record }) {
       footer={canChange && changeButtons}
     >
       <RecordSummaryCard record={record} />
-      {record.meta.hasConflict && <ConflictVersions record={record} />}
+      {record.meta.hasConflict && <ConflictVersions record={record} onResolved={promptForAction} />}
       <RecordFields record={record} />
       {flag && (
         <>
