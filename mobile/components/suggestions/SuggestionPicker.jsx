@@ -40,11 +40,11 @@ export function SuggestionPicker({
   onClose,
 }) {
   const { t, i18n } = useTranslation();
-  const { showMessage } = useFeedback();
+  const { showMessage, hideMessage } = useFeedback();
   const [query, setQuery] = useState('');
   const [group, setGroup] = useState(frequency ?? GROUPS[listName][0]);
   const [initialTasks] = useState(tasks);
-  const [selectedEquipment, setSelectedEquipment] = useState(null);
+  const [offer, setOffer] = useState(null);
 
   const isTaskList = listName === 'tasks';
   const isSearching = query.trim() !== '';
@@ -55,10 +55,27 @@ export function SuggestionPicker({
 
   const [addSuggestion] = useAsyncAction(async ({ name, kind }, selection) => {
     await onAdd(selection);
-    setSelectedEquipment(null);
+    setOffer(null);
     const messageKey = kind ? 'setup.picker.addedNamed' : 'setup.picker.addedToCleaning';
     showMessage(t(messageKey, { name: name[i18n.language] }));
   });
+
+  function countEquipment({ presetKey }) {
+    return equipment.filter((item) => item.presetKey === presetKey).length;
+  }
+
+  function openTaskOffer(suggestion) {
+    // The previous item's message would cover the sheet's last task.
+    hideMessage();
+    setOffer({ suggestion, initialCount: countEquipment(suggestion) });
+  }
+
+  function acceptTaskOffer(taskKeys) {
+    const { suggestion, initialCount } = offer;
+    // A save that failed on a task has already stored the equipment.
+    const isStored = countEquipment(suggestion) > initialCount;
+    addSuggestion(suggestion, { equipmentKeys: isStored ? [] : [suggestion.presetKey], taskKeys });
+  }
 
   function getGroupLabel(value) {
     return t(`${GROUP_LABEL_KEYS[listName]}.${value}`);
@@ -74,12 +91,12 @@ export function SuggestionPicker({
   }
 
   function getEquipmentRowProps(suggestion) {
-    const count = equipment.filter(({ presetKey }) => presetKey === suggestion.presetKey).length;
+    const count = countEquipment(suggestion);
     return {
       subtitle: count > 0 && t('setup.picker.existingCount', { count }),
       isAdded:
         !suggestion.kind && getMissingTaskSuggestions(suggestion.taskKeys, tasks).length === 0,
-      onPress: () => setSelectedEquipment(suggestion),
+      onPress: () => openTaskOffer(suggestion),
     };
   }
 
@@ -121,17 +138,12 @@ export function SuggestionPicker({
           message={t(`setup.lists.${listName}.noMatches`)}
         />
       )}
-      {selectedEquipment && (
+      {offer && (
         <TaskOfferSheet
-          equipment={selectedEquipment}
-          tasks={getMissingTaskSuggestions(selectedEquipment.taskKeys, tasks)}
-          onAdd={(taskKeys) =>
-            addSuggestion(selectedEquipment, {
-              equipmentKeys: [selectedEquipment.presetKey],
-              taskKeys,
-            })
-          }
-          onClose={() => setSelectedEquipment(null)}
+          equipment={offer.suggestion}
+          tasks={getMissingTaskSuggestions(offer.suggestion.taskKeys, tasks)}
+          onAdd={acceptTaskOffer}
+          onClose={() => setOffer(null)}
         />
       )}
     </Screen>

@@ -10,26 +10,24 @@ import { RowGroup } from '@/components/rows/RowGroup';
 import { SortableRecordList } from '@/components/rows/SortableRecordList';
 import { EQUIPMENT_ICONS } from '@/constants/icons';
 import { useRecords, useRecordSelector } from '@/hooks/store/useRecords';
-import { useCanConfigure } from '@/hooks/store/useStaff';
 import { useFormatters } from '@/hooks/useFormatters';
 
 export function EquipmentScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatText } = useFormatters();
   const describeKind = useKindDescription();
-  const canConfigure = useCanConfigure();
   const currentItems = useRecords('equipment');
   const allItems = useRecordSelector((recordSet) => getAllRecords(recordSet, 'equipment'));
   const archivedItems = allItems.filter(({ archived }) => archived);
   const isEmpty = currentItems.length === 0;
 
-  const addAction = canConfigure && {
+  const addAction = {
     label: t('setup.lists.equipment.add'),
     onPress: () => navigation.navigate('Suggestions', { listName: 'equipment' }),
   };
 
   function getRowProps(item) {
-    const routeName = canConfigure && !item.archived ? 'EquipmentForm' : 'EquipmentDetail';
+    const routeName = !item.archived ? 'EquipmentForm' : 'EquipmentDetail';
     return {
       icon: EQUIPMENT_ICONS[item.kind],
       tone: item.archived ? 'neutral' : 'primary',
@@ -37,10 +35,6 @@ export function EquipmentScreen({ navigation }) {
       subtitle: describeKind(item.kind),
       onPress: () => navigation.navigate(routeName, { equipmentId: item.id }),
     };
-  }
-
-  function renderRow(item) {
-    return <NavigationRow key={item.id} {...getRowProps(item)} />;
   }
 
   return (
@@ -53,15 +47,18 @@ export function EquipmentScreen({ navigation }) {
           action={addAction}
         />
       )}
-      {canConfigure && !isEmpty && (
+      {!isEmpty && (
         <>
           <AppText color="secondaryText">{t('equipment.orderHint')}</AppText>
           <SortableRecordList records={currentItems} getRowProps={getRowProps} />
         </>
       )}
-      {!canConfigure && <RowGroup>{currentItems.map(renderRow)}</RowGroup>}
       {archivedItems.length > 0 && <SectionHeading title={t('equipment.archived')} />}
-      <RowGroup>{archivedItems.map(renderRow)}</RowGroup>
+      <RowGroup>
+        {archivedItems.map((item) => (
+          <NavigationRow key={item.id} {...getRowProps(item)} />
+        ))}
+      </RowGroup>
     </Screen>
   );
 }

@@ -6,13 +6,11 @@ import { RowGroup } from '@/components/rows/RowGroup';
 import { LOG_ENTRY_ICONS } from '@/constants/icons';
 import { useBusinessDate } from '@/hooks/store/useClock';
 import { useKitchen, useRecordSet } from '@/hooks/store/useRecords';
-import { useCanConfigure } from '@/hooks/store/useStaff';
 import { useFormatters } from '@/hooks/useFormatters';
 
 export function KitchenSettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatDay, formatLimit, formatWeekday } = useFormatters();
-  const canConfigure = useCanConfigure();
   const kitchen = useKitchen();
   const businessDate = useBusinessDate();
   const nextClosedDate = getClosures(useRecordSet())
@@ -26,8 +24,10 @@ export function KitchenSettingsScreen({ navigation }) {
     return openWeekdays.map((weekday) => formatWeekday(weekday)).join(', ');
   }
 
-  function createPressHandler(routeName) {
-    return canConfigure && (() => navigation.navigate(routeName));
+  function describeNextClosure() {
+    if (!nextClosedDate) return t('kitchen.closures.nonePlanned');
+    if (nextClosedDate === businessDate) return t('kitchen.closedDay.closed');
+    return t('kitchen.closures.next', { date: formatDay(nextClosedDate) });
   }
 
   return (
@@ -41,29 +41,25 @@ export function KitchenSettingsScreen({ navigation }) {
             t(`common.kitchenTypes.${kitchen.type}`),
             t(`common.languages.${kitchen.locale}`),
           ].join(' · ')}
-          onPress={createPressHandler('KitchenDetails')}
+          onPress={() => navigation.navigate('KitchenDetails')}
         />
         <NavigationRow
           icon="clock-outline"
           title={t('kitchen.hours.title')}
           subtitle={`${describeWeekdays(kitchen)} · ${kitchen.openingTime}–${kitchen.closingTime}`}
-          onPress={createPressHandler('OpeningHours')}
+          onPress={() => navigation.navigate('OpeningHours')}
         />
         <NavigationRow
           icon="calendar-remove-outline"
           title={t('kitchen.closures.title')}
-          subtitle={
-            nextClosedDate
-              ? t('kitchen.closures.next', { date: formatDay(nextClosedDate) })
-              : t('kitchen.closures.nonePlanned')
-          }
-          onPress={createPressHandler('ClosedDates')}
+          subtitle={describeNextClosure()}
+          onPress={() => navigation.navigate('ClosedDates')}
         />
         <NavigationRow
           icon="theme-light-dark"
           title={t('kitchen.dayStart.title')}
           subtitle={kitchen.dayStartTime}
-          onPress={createPressHandler('DayStart')}
+          onPress={() => navigation.navigate('DayStart')}
         />
         <NavigationRow
           icon={LOG_ENTRY_ICONS.cooling}
@@ -72,7 +68,7 @@ export function KitchenSettingsScreen({ navigation }) {
             limit: formatLimit(kitchen.coolingLimitC),
             minutes: kitchen.coolingLimitMinutes,
           })}
-          onPress={createPressHandler('CoolingLimits')}
+          onPress={() => navigation.navigate('CoolingLimits')}
         />
       </RowGroup>
     </Screen>

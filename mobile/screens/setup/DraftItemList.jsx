@@ -19,10 +19,15 @@ import { DraftItemSheet } from '@/screens/setup/DraftItemSheet';
 /** Lists `items` of `draft[listName]`, each with Rename and Remove. */
 export function DraftItemList({ listName, items, draft, updateDraft }) {
   const { t, i18n } = useTranslation();
-  const { showMessage } = useFeedback();
+  const { showMessage, hideMessage } = useFeedback();
   const { formatText } = useFormatters();
   const describeKind = useKindDescription();
   const [editedItem, setEditedItem] = useState(null);
+
+  function openRenameSheet(item) {
+    hideMessage();
+    setEditedItem(item);
+  }
 
   function renameItem({ name }) {
     const { language } = i18n;
@@ -54,7 +59,7 @@ export function DraftItemList({ listName, items, draft, updateDraft }) {
           icon="pencil-outline"
           color="secondaryText"
           label={t('setup.renameNamed', { name })}
-          onPress={() => setEditedItem(item)}
+          onPress={() => openRenameSheet(item)}
         />
         <IconAction
           icon="trash-can-outline"

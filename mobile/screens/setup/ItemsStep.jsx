@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyListPlaceholder } from '@/components/common/EmptyListPlaceholder';
 import { SegmentedTabs } from '@/components/inputs/SegmentedTabs';
 import { EQUIPMENT_ICONS } from '@/constants/icons';
+import { useFeedback } from '@/hooks/useFeedback';
 import { DraftItemList } from '@/screens/setup/DraftItemList';
 import { DraftSuggestionPicker } from '@/screens/setup/DraftSuggestionPicker';
 import { SetupStep } from '@/screens/setup/SetupStep';
@@ -12,11 +13,17 @@ import { StepFooter } from '@/screens/setup/StepFooter';
 /** Edits the draft list that `step.name` names: 'equipment' or 'tasks'. */
 export function ItemsStep({ step, draft, updateDraft }) {
   const { t } = useTranslation();
+  const { hideMessage } = useFeedback();
   const listName = step.name;
   const isTaskList = listName === 'tasks';
   const [frequency, setFrequency] = useState(isTaskList ? 'daily' : null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const listProps = { listName, draft, updateDraft };
+
+  function openPicker() {
+    hideMessage();
+    setIsPickerOpen(true);
+  }
 
   if (isPickerOpen) {
     return (
@@ -32,7 +39,7 @@ export function ItemsStep({ step, draft, updateDraft }) {
   const getTasks = (value) => items.filter((item) => item.frequency === value);
   const visibleItems = isTaskList ? getTasks(frequency) : items;
   const isEmpty = visibleItems.length === 0;
-  const addAction = { icon: 'plus', onPress: () => setIsPickerOpen(true) };
+  const addAction = { icon: 'plus', onPress: openPicker };
 
   return (
     <SetupStep
