@@ -13,6 +13,7 @@ const DEFAULT_PREFERENCES = {
   // `{ id, name }` or null.
   pairedProbe: null,
   areNotificationsEnabled: true,
+  hasRequestedNotifications: false,
 };
 
 /** Holds the settings of this device, which no account owns and no sync carries. */
