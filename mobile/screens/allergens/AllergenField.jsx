@@ -1,15 +1,38 @@
 import { ALLERGENS } from '@apronlog/domain';
 import { useTranslation } from 'react-i18next';
-import { MultipleChoiceField } from '@/components/inputs/ChoiceField';
+import { StyleSheet, View } from 'react-native';
+import { ChipGroup, ChoiceChip } from '@/components/inputs/ChoiceField';
+import { FieldFrame } from '@/components/inputs/FieldFrame';
 
-/** Selects any of the 14 allergens. `onChange` receives them in the order of ALLERGENS. */
-export function AllergenField({ onChange, ...fieldProps }) {
+/** Selects any of the 14 allergens. Its columns are fixed, so selecting one never moves the next. */
+export function AllergenField({ label, value, onChange }) {
   const { t } = useTranslation();
+
+  function toggleAllergen(toggledCode) {
+    const isSelecting = !value.includes(toggledCode);
+    onChange(
+      ALLERGENS.filter((code) => (code === toggledCode ? isSelecting : value.includes(code))),
+    );
+  }
+
   return (
-    <MultipleChoiceField
-      options={ALLERGENS.map((value) => ({ value, label: t(`common.allergens.${value}`) }))}
-      onChange={(codes) => onChange(ALLERGENS.filter((code) => codes.includes(code)))}
-      {...fieldProps}
-    />
+    <FieldFrame label={label}>
+      <ChipGroup>
+        {ALLERGENS.map((code) => (
+          <View key={code} style={styles.cell}>
+            <ChoiceChip
+              role="checkbox"
+              label={t(`common.allergens.${code}`)}
+              isSelected={value.includes(code)}
+              onPress={() => toggleAllergen(code)}
+            />
+          </View>
+        ))}
+      </ChipGroup>
+    </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, flexBasis: '45%', justifyContent: 'center' },
+});
