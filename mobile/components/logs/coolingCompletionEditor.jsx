@@ -3,7 +3,7 @@
 
 import {
   countMinutesBetween,
-  findRecord,
+  findParentLog,
   getCoolingTimeErrors,
   isCoolingFailed,
   parseTemperature,
@@ -18,9 +18,7 @@ import { useRecordSet } from '@/hooks/store/useRecords';
 import { useFormatters } from '@/hooks/useFormatters';
 
 function getEntryDetails({ record, recordSet, entryDetails }) {
-  if (!record) return entryDetails;
-  const { logId: recordId, businessDate } = record;
-  return findRecord(recordSet, { table: 'logEntries', recordId, businessDate })?.details;
+  return record ? findParentLog(recordSet, record).details : entryDetails;
 }
 
 /** A null `endedAt` follows the clock, so a form that is left open never backdates the end. */
@@ -33,7 +31,7 @@ function getChanges({ endTemperature, endedAt }, { now }) {
 
 function getErrors(values, context) {
   const { endedAt } = getChanges(values, context);
-  const startedAt = getEntryDetails(context)?.startedAt;
+  const { startedAt } = getEntryDetails(context);
   return {
     endTemperature: getTemperatureError(values.endTemperature),
     endedAt: getCoolingTimeErrors({ startedAt, endedAt }, context.now).endedAt ?? null,
@@ -62,7 +60,8 @@ function CoolingCompletionFields({ form, record, entryDetails }) {
   const context = { record, entryDetails, recordSet: useRecordSet(), now: useNow() };
   const details = getEntryDetails(context);
   const completion = getChanges(form.values, context);
-  const isValid = !Object.values(getErrors(form.values, context)).some(Boolean);
+  const hasErrors = Object.values(getErrors(form.values, context)).some(Boolean);
+  const hasVerdict = !hasErrors && completion.endedAt > details.startedAt;
   return (
     <>
       <TemperatureField
@@ -75,7 +74,7 @@ function CoolingCompletionFields({ form, record, entryDetails }) {
         {...form.getFieldProps('endedAt')}
         value={completion.endedAt}
       />
-      {isValid && details && <CoolingVerdict details={details} completion={completion} />}
+      {hasVerdict && <CoolingVerdict details={details} completion={completion} />}
     </>
   );
 }

@@ -30,19 +30,18 @@ function NewCoolingFields({ form }) {
 
 /** Combines the start and the optional end. `getChanges` returns the end as `completion`. */
 export const newCoolingEditor = {
-  getInitialValues: (record, context) => ({
-    ...coolingEditor.getInitialValues(record, context),
-    ...coolingCompletionEditor.getInitialValues(record, context),
-    isFinished: false,
-  }),
+  getInitialValues(record, context) {
+    const startValues = coolingEditor.getInitialValues(record, context);
+    const endValues = coolingCompletionEditor.getInitialValues(record, context);
+    return { ...startValues, ...endValues, endedAt: startValues.startedAt, isFinished: false };
+  },
   getErrors(values, context) {
     const startErrors = coolingEditor.getErrors(values, context);
     if (!values.isFinished) return startErrors;
     const { details: entryDetails } = coolingEditor.getChanges(values, context);
     const endErrors = coolingCompletionEditor.getErrors(values, { ...context, entryDetails });
-    const { endedAt } = coolingCompletionEditor.getChanges(values, context);
-    // Both times default to now, and a duration of 0 minutes would pass any time limit.
-    const durationError = endedAt === values.startedAt ? { code: 'start_equals_end' } : null;
+    // Both times have the same default, and a duration of 0 minutes would pass any time limit.
+    const durationError = values.endedAt === values.startedAt ? { code: 'start_equals_end' } : null;
     return { ...startErrors, ...endErrors, startedAt: startErrors.startedAt ?? durationError };
   },
   getChanges(values, context) {
