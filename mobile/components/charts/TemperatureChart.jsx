@@ -13,7 +13,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 
 const HEIGHT = 176;
 const PLOT = { left: 42, top: 8, bottom: HEIGHT - 24, rightMargin: 6 };
-const MIN_LABEL_DISTANCE = 14;
+const MIN_LABEL_DISTANCE = 18;
 const TIME_LABEL_HALF_WIDTH = 16;
 const MIN_DOT_SPACING = 7;
 

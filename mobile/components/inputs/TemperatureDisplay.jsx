@@ -1,3 +1,4 @@
+import { parseTemperature } from '@apronlog/domain';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
@@ -16,6 +17,7 @@ const REPLACED_SIGN = /^−\s*(?=[-+\u2010-\u2015−])/;
 export function TemperatureDisplay({ value, onChange, onSubmit, color = 'text', isActive = true }) {
   const { t } = useTranslation();
   const hasUnit = /[°℃c]/i.test(value);
+  const isEmpty = parseTemperature(value).errorCode === 'empty';
   const inputRef = useRef(null);
 
   useEffect(() => {
@@ -34,7 +36,8 @@ export function TemperatureDisplay({ value, onChange, onSubmit, color = 'text', 
           adjustsFontSizeToFit
           maxFontSizeMultiplier={1.2}
         >
-          {value || (
+          {value}
+          {isEmpty && (
             <AppText variant="display" color="border">
               _
             </AppText>
@@ -86,6 +89,7 @@ const styles = StyleSheet.create({
     height: '100%',
     color: 'transparent',
     opacity: 0.02,
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
 });

@@ -20,6 +20,7 @@ export function usePlausibilityCheck() {
       message: t(`temperatures.implausible.message.${equipment.kind}`),
       confirmLabel: t('temperatures.implausible.confirm', { value }),
       cancelLabel: t('temperatures.implausible.retype'),
+      prefersCancel: true,
     });
   };
 }

@@ -22,7 +22,7 @@ export function ProbeScreen({ navigation }) {
           title={t('probe.upgrade.title')}
           message={t('probe.upgrade.message')}
           action={{
-            label: t('temperatures.seePlans'),
+            label: t('probe.upgrade.seePlans'),
             onPress: () => navigation.navigate('Plans', { feature: 'probes' }),
           }}
         />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyListPlaceholder } from '@/components/common/EmptyListPlaceholder';
 import { Screen } from '@/components/layout/Screen';
+import { PlanNotice } from '@/components/plans/PlanNotice';
 import { usePlan } from '@/hooks/store/usePlan';
 import { useRecord } from '@/hooks/store/useRecords';
 import { useFeedback } from '@/hooks/useFeedback';
@@ -28,15 +29,7 @@ export function TemperaturePassScreen({ navigation, route: { params = {} } }) {
   if (!features.canWrite) {
     return (
       <Screen title={t('common.tabs.temperatures')}>
-        <EmptyListPlaceholder
-          icon="lock-outline"
-          title={t('temperatures.readOnly.title')}
-          message={t('temperatures.readOnly.message')}
-          action={{
-            label: t('temperatures.seePlans'),
-            onPress: () => navigation.navigate('Plans'),
-          }}
-        />
+        <PlanNotice />
       </Screen>
     );
   }

@@ -135,7 +135,11 @@ test('dates an action that was taken a day after its reading', async () => {
 
 test('marks a corrected reading', async () => {
   await openDetail(({ kitchen, fridge }) =>
-    kitchen.correctRecord(kitchen.addReading(fridge, 4, YESTERDAY), { valueC: 3 }, THIS_MORNING),
+    kitchen.correctRecord(
+      kitchen.addReading(fridge, 4, YESTERDAY),
+      { valueC: 3, inRange: true },
+      THIS_MORNING,
+    ),
   );
 
   expect(screen.getByRole('button', { name: /3\.0°C/ })).toHaveTextContent(/Corrected/);

@@ -241,3 +241,16 @@ test('leaves the flag waiting when the re-check offer is declined', async () => 
 
   expect(screen.getByText('Waiting for re-check')).toBeOnTheScreen();
 });
+
+test('offers another try when the re-check fails to save', async () => {
+  const { adapters, getServerPayloads } = await saveReadingWithWaitingFlag();
+  jest.spyOn(adapters.storage, 'setItem').mockRejectedValueOnce(new Error('disk is full'));
+  await pressButton('Yes, count it');
+
+  await pressButton('Try again');
+
+  expect(getServerPayloads('correctiveActions')).toMatchObject([
+    { resolved: false },
+    { resolved: true },
+  ]);
+});

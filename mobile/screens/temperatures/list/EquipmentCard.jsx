@@ -44,29 +44,27 @@ export function EquipmentCard({ equipmentStatus, openFlag }) {
   return (
     <SurfaceCard style={styles.card}>
       <Touchable onPress={() => navigation.navigate('EquipmentDetail', params)} style={styles.body}>
-        <IconTile icon={EQUIPMENT_ICONS[equipment.kind]} tone={openFlag ? 'error' : 'primary'} />
-        <View style={styles.text}>
-          <View style={styles.heading}>
-            <AppText variant="subtitle" style={styles.text}>
-              {name}
+        <View style={styles.heading}>
+          <IconTile icon={EQUIPMENT_ICONS[equipment.kind]} tone={openFlag ? 'error' : 'primary'} />
+          <View style={styles.text}>
+            <AppText variant="subtitle">{name}</AppText>
+            <AppText variant="caption" color="secondaryText">
+              {caption}
             </AppText>
-            {lastReading && !isNotInUse && (
-              <AppText variant="title" color={lastReading.inRange ? 'text' : 'error'}>
-                {formatters.formatTemperature(lastReading.valueC)}
-              </AppText>
-            )}
           </View>
-          <AppText variant="caption" color="secondaryText">
-            {caption}
-          </AppText>
-          {badges.length > 0 && (
-            <View style={styles.badges}>
-              {badges.map((badge) => (
-                <StatusBadge key={badge.label} {...badge} />
-              ))}
-            </View>
+          {lastReading && !isNotInUse && (
+            <AppText variant="title" color={lastReading.inRange ? 'text' : 'error'}>
+              {formatters.formatTemperature(lastReading.valueC)}
+            </AppText>
           )}
         </View>
+        {badges.length > 0 && (
+          <View style={styles.badges}>
+            {badges.map((badge) => (
+              <StatusBadge key={badge.label} {...badge} />
+            ))}
+          </View>
+        )}
       </Touchable>
       {features.canWrite && (
         <Touchable
@@ -83,16 +81,10 @@ export function EquipmentCard({ equipmentStatus, openFlag }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 0, padding: 0, overflow: 'hidden' },
-  body: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: SPACING.sm + 2,
-    padding: SPACING.sm + 2,
-  },
+  body: { flex: 1, gap: SPACING.sm, padding: SPACING.sm + 2 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm + 2 },
   text: { flex: 1 },
-  heading: { flexDirection: 'row', gap: SPACING.sm },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.xs + 2 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   addButton: {
     width: TOUCH_TARGET_SIZE,
     alignItems: 'center',

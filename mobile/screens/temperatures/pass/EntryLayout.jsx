@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-evenly',
     gap: 0,
     paddingHorizontal: SPACING.sm,
-    paddingVertical: SPACING.xs,
+    paddingVertical: 0,
   },
   actions: {
     flexDirection: 'row',

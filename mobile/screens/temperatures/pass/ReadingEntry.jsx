@@ -108,7 +108,7 @@ export function ReadingEntry({
 const styles = StyleSheet.create({
   // The height is reserved, so that the value does not move when a verdict appears.
   status: {
-    minHeight: SPACING.xl + SPACING.xs,
+    minHeight: SPACING.xl + 2,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-start',

@@ -1,9 +1,11 @@
 import { isInRangePrefix, isTemperatureInRange } from '@apronlog/domain';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '@/components/common/AppText';
+import { StyleSheet } from 'react-native';
 import { StatusBadge } from '@/components/common/StatusBadge';
-import { getErrorMessage, getValidationMessage } from '@/i18n/errorMessages';
+import { FieldFrame } from '@/components/inputs/FieldFrame';
 import { getTemperatureError } from '@/components/inputs/TemperatureField';
+import { SPACING } from '@/constants/sizes';
+import { getErrorMessage } from '@/i18n/errorMessages';
 import { useHasElapsed } from '@/screens/temperatures/pass/useHasElapsed';
 import { getVerdictBadge } from '@/screens/temperatures/verdictBadge';
 
@@ -18,27 +20,20 @@ function LiveVerdict({ kind, input }) {
   return <StatusBadge {...getVerdictBadge(t, kind, isInRange)} />;
 }
 
-function getInputErrorMessage(t, { text, isSubmitted, probeReading }) {
+function getInputError(t, { text, isSubmitted, probeReading }) {
   if (probeReading.error) return getErrorMessage(t, probeReading.error);
-  const error = getTemperatureError(text, { isOptional: !isSubmitted });
-  return error && getValidationMessage(t, error);
+  return getTemperatureError(text, { isOptional: !isSubmitted });
 }
 
 /** Shows the probe's progress, the error or the verdict of `input` (from `useReadingInput`). */
 export function ReadingStatus({ kind, input }) {
   const { t } = useTranslation();
-  const errorMessage = getInputErrorMessage(t, input);
+  const error = getInputError(t, input);
 
   if (input.probeReading.isReading) {
     return <StatusBadge tone="primary" icon="bluetooth-connect" label={t('probe.reading')} />;
   }
-  if (errorMessage) {
-    return (
-      <AppText role="alert" variant="caption" color="error" align="center">
-        {errorMessage}
-      </AppText>
-    );
-  }
+  if (error) return <FieldFrame error={error} style={styles.error} />;
   if (input.errorCode) return null;
   return (
     <>
@@ -49,3 +44,7 @@ export function ReadingStatus({ kind, input }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  error: { flexShrink: 1, paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xs },
+});
