@@ -4,6 +4,7 @@ import {
   isConfigurationTable,
   isCorrectableTable,
 } from '@apronlog/domain';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/buttons/ActionButton';
 import { LabeledValue } from '@/components/common/LabeledValue';
@@ -26,6 +27,7 @@ function formatOmittedAllergens(record, { payload }, t) {
 
 /** Shows how the heads of `record` differ, and lets a manager keep one. */
 export function ConflictVersions({ record, onResolved }) {
+  const navigation = useNavigation();
   const context = useDescriptionContext();
   const { t, formatters } = context;
   const recordWriter = useRecordWriter();
@@ -102,6 +104,15 @@ export function ConflictVersions({ record, onResolved }) {
         <Notice message={t('records.conflict.noVisibleDifference')} />
       )}
       {versions.map(renderVersion)}
+      {/* Each version can lack an allergen, and only the form can keep all of them. */}
+      {canResolve && table === 'dishes' && (
+        <ActionButton
+          variant="text"
+          icon="pencil-outline"
+          label={t('common.editNamed', { name: record.name })}
+          onPress={() => navigation.navigate('DishForm', { dishId: record.id })}
+        />
+      )}
     </>
   );
 }

@@ -185,6 +185,14 @@ describe('a conflicting dish', () => {
     expect(getServerPayloads('dishes').at(-1).allergens).toEqual(['gluten']);
   });
 
+  test('opens the dish form with the allergens of every version', async () => {
+    await openConflict();
+
+    await pressButton('Edit Lahmacun');
+
+    expect(screen.getByRole('checkbox', { name: /Milk/ })).toBeChecked();
+  });
+
   test('asks nothing for the version that has every allergen', async () => {
     await openConflict();
 
