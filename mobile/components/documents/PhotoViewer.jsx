@@ -24,13 +24,13 @@ function ScaledImage({ uri, label, scale }) {
       <ScrollView contentContainerStyle={styles.column}>
         <ScrollView horizontal nestedScrollEnabled contentContainerStyle={styles.row}>
           <Image
+            // A file is decoded at the view's size, so a new size needs a new view.
+            key={imageWidth}
             accessible
             role="img"
             aria-label={label}
             source={{ uri }}
             resizeMode="contain"
-            // Android otherwise decodes a local file at the view's size, which blurs the zoom.
-            resizeMethod="scale"
             onLoad={measureImage}
             style={{ width: imageWidth, height: imageWidth / aspectRatio }}
           />

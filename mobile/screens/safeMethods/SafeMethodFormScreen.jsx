@@ -1,5 +1,6 @@
 import { SAFE_METHOD_SECTIONS } from '@apronlog/domain';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Notice } from '@/components/common/Notice';
 import { ChoiceField } from '@/components/inputs/ChoiceField';
 import { FormScreen } from '@/components/layout/FormScreen';
@@ -47,6 +48,7 @@ export function SafeMethodFormScreen({ navigation, route }) {
         {...fieldProps}
         name="body"
         hint={t('safeMethods.form.bodyHint')}
+        contentStyle={styles.body}
         multiline
       />
       <SafeMethodTextField {...fieldProps} name="correctiveGuidance" multiline />
@@ -59,3 +61,7 @@ export function SafeMethodFormScreen({ navigation, route }) {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  body: { height: 220 },
+});

@@ -95,6 +95,7 @@ export function StaffFormScreen({ navigation, route }) {
       <RoleField staffId={staffId} {...form.getFieldProps('role')} />
       <ChoiceField
         label={t('staff.fields.locale')}
+        hint={t('staff.localeHint')}
         options={[
           { value: null, label: t('staff.kitchenLanguage') },
           ...LANGUAGES.map((value) => ({ value, label: t(`common.languages.${value}`) })),
