@@ -32,7 +32,7 @@ test('shows the last reading with who took it and when', async () => {
 
   await openTemperatures({ kitchen });
 
-  expect(getFridgeCard()).toHaveTextContent(/3\.4°C.*Today 10:05 · Sam.*Done/);
+  expect(getFridgeCard()).toHaveTextContent(/Today 10:05 · Sam.*3\.4°C.*Done/);
 });
 
 test.each([
