@@ -5,6 +5,7 @@ export * from './collections.js';
 export * from './documents.js';
 export * from './files.js';
 export * from './flags.js';
+export * from './html.js';
 export * from './kitchen.js';
 export * from './logEntries.js';
 export * from './percentage.js';

@@ -1,5 +1,6 @@
+import { escapeHtml } from '@apronlog/domain';
 import { LOCALES } from '../locales/index.js';
-import { buildUrl, escapeHtml } from './markup.js';
+import { buildUrl } from './urls.js';
 
 // Mail clients drop style sheets, so the styles are inline.
 function renderMail({ language, strings, url, warnings = [] }) {

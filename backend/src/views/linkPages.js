@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
+import { escapeHtml } from '@apronlog/domain';
 import { LOCALES } from '../locales/index.js';
-import { buildUrl, escapeHtml } from './markup.js';
+import { buildUrl } from './urls.js';
 
 const STYLE_SHEET = readFileSync(new URL('page.css', import.meta.url), 'utf8');
 

@@ -1,7 +1,3 @@
-export function escapeHtml(text) {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
-}
-
 /** Appends `path` and `query` to `baseUrl`, which may have a path or be a bare scheme. */
 export function buildUrl(baseUrl, path, query) {
   const separator = baseUrl.endsWith('/') ? '' : '/';
