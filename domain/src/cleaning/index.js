@@ -4,3 +4,4 @@ export { DEFAULT_INTERVAL_DAYS, parseIntervalDays } from './intervals.js';
 export { getCleaningStatus } from './status.js';
 export { getCleaningDayProgress, getCleaningSummary } from './summary.js';
 export { getCleaningTaskStatuses } from './taskStatuses.js';
+export { getCleaningTimelines } from './timeline.js';
