@@ -4,6 +4,7 @@ import {
   buildUpdateWrite,
   canEditLog,
   findRecord,
+  getAllRecords,
   getBusinessDate,
   getEffectivePlan,
   getKitchen,
@@ -14,13 +15,16 @@ import {
 } from '@apronlog/domain';
 import { AppError } from '../errors/AppError.js';
 
-function assertCanSave(writes, { entitlement, serverTime }, now) {
+function assertCanSave(writes, { recordSet, syncState }, now) {
+  const { entitlement, serverTime } = syncState;
   if (isClockTooFarBehind(now, serverTime)) {
     throw new AppError('clock_behind', `device time ${now} is over a day before ${serverTime}`);
   }
   const plan = getEffectivePlan(entitlement, now);
+  // A plan can be chosen only after Setup, so an expired plan must not block Setup.
+  const isSetupComplete = getAllRecords(recordSet, 'staff').length > 0;
   for (const write of writes) {
-    if (!isWriteAllowedByPlan(plan, write)) {
+    if (isSetupComplete && !isWriteAllowedByPlan(plan, write)) {
       throw new AppError('plan_expired', `plan ${plan} may not write to ${write.table}`);
     }
     const error = getWriteSchemaError(write);
@@ -44,7 +48,7 @@ export function createRecordWriter({ recordStore, getStaffId, getNow, createId, 
     );
     // Memory must hold exactly what storage and the server will, so undefined fields are dropped.
     const writes = JSON.parse(JSON.stringify(builtWrites));
-    assertCanSave(writes, syncState, now);
+    assertCanSave(writes, { recordSet, syncState }, now);
 
     await recordStore.enqueueWrites(writes);
     onSaved();

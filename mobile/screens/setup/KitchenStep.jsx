@@ -1,10 +1,8 @@
 import { changeDraftType, hasPresetEdits } from '@apronlog/domain';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '@/components/common/Notice';
 import { LanguageTabs } from '@/components/inputs/LanguageTabs';
 import { TextField } from '@/components/inputs/TextField';
 import { KitchenTypeField } from '@/components/kitchen/KitchenTypeField';
-import { usePlan } from '@/hooks/store/usePlan';
 import { useKitchenServices } from '@/hooks/store/useServices';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useFeedback } from '@/hooks/useFeedback';
@@ -16,7 +14,6 @@ import { useNameStep } from '@/screens/setup/useNameStep';
 export function KitchenStep({ step, draft, updateDraft }) {
   const { t } = useTranslation();
   const { requestConfirmation } = useFeedback();
-  const { canWrite } = usePlan().features;
   const [language, setLanguage] = useDeviceLanguage();
   const [changeLanguage] = useAsyncAction(setLanguage);
   const [signOut] = useAsyncAction(useKitchenServices().signOut);
@@ -42,12 +39,10 @@ export function KitchenStep({ step, draft, updateDraft }) {
       footer={
         <StepFooter
           secondaryAction={{ label: t('common.signOut'), variant: 'text', onPress: signOut }}
-          isDisabled={!canWrite}
           onPress={submitStep}
         />
       }
     >
-      {!canWrite && <Notice tone="warning" icon="alert-outline" message={t('setup.planExpired')} />}
       <LanguageTabs value={language} onChange={changeLanguage} />
       <TextField label={t('kitchen.details.name')} autoCapitalize="words" {...nameProps} />
       <KitchenTypeField

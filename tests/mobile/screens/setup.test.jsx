@@ -93,10 +93,12 @@ describe('navigation', () => {
     expect(await adapters.secureStore.getItem('session')).toBeNull();
   });
 
-  test('stops at the first step on an expired plan', async () => {
+  test('can be finished on an expired plan', async () => {
     await startSetup({ entitlement: { plan: 'expired', trialEndsAt: null } });
 
-    expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+    await advanceSetup('kitchen', 'home');
+
+    expect(screen.getByRole('button', { name: 'Switch user: Elif' })).toBeOnTheScreen();
   });
 
   test('shows the disclaimer', async () => {
