@@ -79,10 +79,11 @@ describe('Delete account', () => {
 
   test('offers an export first', async () => {
     await openSettings();
-
     await pressButton('Delete account');
 
-    expect(screen.getByRole('button', { name: /Export your records first/ })).toBeOnTheScreen();
+    await pressButton('Export your records first');
+
+    expect(screen.getByRole('heading', { name: 'Export' })).toBeOnTheScreen();
   });
 
   test('keeps the account when the question is declined', async () => {
