@@ -9,21 +9,6 @@ import {
 } from '../support/syncFixtures.js';
 import { pressButton, resumeAppAt } from '../support/userActions.js';
 
-jest.mock('@/screens/home/HomeScreen', () => {
-  const { PlanNotice } = jest.requireActual('@/components/plans/PlanNotice');
-  const { SyncBadge } = jest.requireActual('@/components/sync/SyncBadge');
-  const { SyncNotices } = jest.requireActual('@/components/sync/SyncNotices');
-  return {
-    HomeScreen: () => (
-      <>
-        <PlanNotice />
-        <SyncNotices />
-        <SyncBadge />
-      </>
-    ),
-  };
-});
-
 describe('SyncBadge', () => {
   test('is absent when everything is synced', async () => {
     await renderApp();
