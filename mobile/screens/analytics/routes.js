@@ -1,1 +1,3 @@
-export const ANALYTICS_SCREENS = {};
+import { AnalyticsScreen } from '@/screens/analytics/AnalyticsScreen';
+
+export const ANALYTICS_SCREENS = { Analytics: AnalyticsScreen };
