@@ -1,5 +1,6 @@
 import { useRef } from 'react';
-import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/useForm';
+
+export const DOUBLE_TAP_INTERVAL_MS = 600;
 
 /** True when a tap now would be the second of a double tap that began at `firstTapMs`. */
 export function isWithinDoubleTap(firstTapMs) {

@@ -3,9 +3,7 @@ import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-
-// A save can finish between the two taps of a double tap.
-export const DOUBLE_TAP_INTERVAL_MS = 600;
+import { isWithinDoubleTap } from '@/hooks/useDoubleTapGuard';
 
 export function trimValues(values) {
   return Object.fromEntries(
@@ -44,9 +42,9 @@ export function useForm({
     Keyboard.dismiss();
     const hasErrors = Object.values(getErrors(values)).some(Boolean);
     setAreErrorsVisible(hasErrors);
+    // A save can finish between the two taps of a double tap.
     const previous = submissionRef.current;
-    const isRepeat =
-      previous?.values === values && Date.now() - previous.startedAtMs < DOUBLE_TAP_INTERVAL_MS;
+    const isRepeat = previous?.values === values && isWithinDoubleTap(previous.startedAtMs);
     if (hasErrors || isRepeat) return;
 
     submissionRef.current = { values, startedAtMs: Date.now() };

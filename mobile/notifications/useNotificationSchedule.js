@@ -3,13 +3,11 @@ import { useAppServices, useKitchenServices } from '@/hooks/store/useServices';
 import { useStaffLanguage } from '@/hooks/useLanguageSetting';
 import { createI18n } from '@/i18n/createI18n';
 import { listNotificationRequests } from '@/notifications/notificationRequests';
-import { useNotificationStore } from '@/notifications/useNotificationStore';
 
 /** Reconciles the device's pending notifications with the kitchen's records, whatever is on screen. */
 export function useNotificationSchedule() {
-  const { clockStore, preferenceStore, sessionStore } = useAppServices();
+  const { clockStore, notificationStore, preferenceStore, sessionStore } = useAppServices();
   const { kitchenId, recordStore } = useKitchenServices();
-  const notificationStore = useNotificationStore();
   const [language] = useStaffLanguage();
 
   useEffect(() => {

@@ -2,9 +2,8 @@ import { isEqualJson } from '@apronlog/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { useAdapters, useKitchenServices } from '@/hooks/store/useServices';
+import { useAdapters, useAppServices, useKitchenServices } from '@/hooks/store/useServices';
 import { useLockState } from '@/hooks/store/useStaff';
-import { useNotificationStore } from '@/notifications/useNotificationStore';
 
 function getTapRoute({ type, reference }) {
   if (type === 'recheck') return { name: 'FlagDetail', params: reference };
@@ -17,7 +16,7 @@ function getTapRoute({ type, reference }) {
 export function useNotificationTapListener() {
   const { notifier } = useAdapters();
   const { lockStore } = useKitchenServices();
-  const { setPendingTap } = useNotificationStore();
+  const { setPendingTap } = useAppServices().notificationStore;
 
   useEffect(() => {
     const unsubscribe = notifier.subscribeToTaps((tap) => {
@@ -35,7 +34,7 @@ export function useNotificationTapListener() {
 /** Pushes the screen of the kept tap once the app is unlocked, so that no open form is lost. */
 export function useNotificationTapNavigation() {
   const navigation = useNavigation();
-  const notificationStore = useNotificationStore();
+  const { notificationStore } = useAppServices();
   const pendingTap = useStore(notificationStore, (state) => state.pendingTap);
   const isLocked = useLockState((state) => state.isLocked);
 

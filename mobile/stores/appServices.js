@@ -1,5 +1,6 @@
 import { createHttpClient } from '../api/httpClient.js';
 import { createClockStore } from './clockStore.js';
+import { createNotificationStore } from './notificationStore.js';
 import { createPreferenceStore } from './preferenceStore.js';
 import { createSessionStore } from './sessionStore.js';
 import { createSignInLinkStore } from './signInLinkStore.js';
@@ -16,6 +17,8 @@ export function createAppServices({ adapters, apiUrl, getNow = getSystemTime }) 
   const signInLinkStore = createSignInLinkStore({ storage, httpClient, sessionStore, getNow });
   const preferenceStore = createPreferenceStore({ storage });
   const clockStore = createClockStore({ getNow });
+  // One per app, not per kitchen: the run after a sign-out must finish before the next sign-in's.
+  const notificationStore = createNotificationStore({ adapters, preferenceStore, getNow });
 
   async function loadApp() {
     await Promise.all([sessionStore.loadSession(), preferenceStore.loadPreferences()]);
@@ -29,6 +32,7 @@ export function createAppServices({ adapters, apiUrl, getNow = getSystemTime }) 
     signInLinkStore,
     preferenceStore,
     clockStore,
+    notificationStore,
     loadApp,
   };
 }

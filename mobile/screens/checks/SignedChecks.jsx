@@ -15,7 +15,7 @@ import { useNow } from '@/hooks/store/useClock';
 import { usePlan } from '@/hooks/store/usePlan';
 import { useRecordSelector } from '@/hooks/store/useRecords';
 import { useStaffNames } from '@/hooks/store/useStaff';
-import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/useForm';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/useDoubleTapGuard';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinParts } from '@/i18n/records';
 

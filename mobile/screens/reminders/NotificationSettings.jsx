@@ -8,7 +8,6 @@ import { SwitchRow } from '@/components/rows/SwitchRow';
 import { SPACING } from '@/constants/sizes';
 import { useAppServices, usePreference } from '@/hooks/store/useServices';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useNotificationStore } from '@/notifications/useNotificationStore';
 
 function ProblemNotice({ message, actionLabel, onAction }) {
   const { t } = useTranslation();
@@ -23,8 +22,7 @@ function ProblemNotice({ message, actionLabel, onAction }) {
 /** This device's notifications switch, and whatever stops its notifications from showing. */
 export function NotificationSettings() {
   const { t } = useTranslation();
-  const { adapters, preferenceStore } = useAppServices();
-  const notificationStore = useNotificationStore();
+  const { adapters, notificationStore, preferenceStore } = useAppServices();
   const { permissionStatus, error } = useStore(notificationStore);
   const isEnabled = usePreference('areNotificationsEnabled');
 

@@ -1,6 +1,5 @@
 import { buildReadConfirmationFields, getNextUnreadMethod } from '@apronlog/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/buttons/ActionButton';
 import { Notice } from '@/components/common/Notice';
@@ -8,20 +7,16 @@ import { usePlan } from '@/hooks/store/usePlan';
 import { useRecordSet, useRecordWriter } from '@/hooks/store/useRecords';
 import { useAdapters } from '@/hooks/store/useServices';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/useForm';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/useDoubleTapGuard';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useHasElapsed } from '@/hooks/useHasElapsed';
 
 function ConfirmButton({ method }) {
   const { t } = useTranslation();
   const { haptics } = useAdapters();
   const recordWriter = useRecordWriter();
-  const [isEnabled, setIsEnabled] = useState(false);
-
   // The second tap of a double tap that opened `method` must not confirm it.
-  useEffect(() => {
-    const timerId = setTimeout(() => setIsEnabled(true), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timerId);
-  }, []);
+  const isEnabled = useHasElapsed(DOUBLE_TAP_INTERVAL_MS);
 
   const [confirmRead, isSaving] = useAsyncAction(async () => {
     await recordWriter.createRecord('readConfirmations', buildReadConfirmationFields(method));

@@ -7,9 +7,8 @@ import { usePlanStatus } from '@/components/plans/usePlanStatus';
 import { NavigationRow } from '@/components/rows/NavigationRow';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { useSyncSummary } from '@/components/sync/useSyncSummary';
-import { useOwnerUserId } from '@/hooks/store/useServices';
+import { useAppServices, useOwnerUserId } from '@/hooks/store/useServices';
 import { useActiveStaff, useCanConfigure, useIsManager } from '@/hooks/store/useStaff';
-import { useNotificationStore } from '@/notifications/useNotificationStore';
 import { PreferenceFields } from '@/screens/settings/PreferenceFields';
 import { useSignOut } from '@/screens/settings/useSignOut';
 
@@ -22,7 +21,7 @@ export function SettingsScreen({ navigation }) {
   const syncSummary = useSyncSummary();
   const requestSignOut = useSignOut();
   const isPermissionDenied = useStore(
-    useNotificationStore(),
+    useAppServices().notificationStore,
     (state) => state.permissionStatus === 'denied',
   );
 

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/useForm';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/useDoubleTapGuard';
 import { createTestKitchen, OWNER_PIN } from '../../support/testKitchen.js';
 import { TEST_NOW } from '../support/renderApp.jsx';
 import {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { SignDiarySheet } from '@/components/diary/SignDiarySheet';
-import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/useForm';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/useDoubleTapGuard';
 import * as diaryScreenModule from '@/screens/diary/DiaryScreen';
 import { renderApp, TEST_NOW } from '../support/renderApp.jsx';
 import {

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import * as checkboxRowModule from '@/components/rows/CheckboxRow';
 import { LIGHT_COLORS } from '@/constants/colors';
-import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/useForm';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/useDoubleTapGuard';
 import { CleaningScreen } from '@/screens/cleaning/CleaningScreen';
 import { createTestKitchen } from '../../support/testKitchen.js';
 import { renderApp } from '../support/renderApp.jsx';

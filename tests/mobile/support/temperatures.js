@@ -1,6 +1,6 @@
 import { WEEKDAYS } from '@apronlog/domain';
 import { screen } from '@testing-library/react-native';
-import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/useForm';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/useDoubleTapGuard';
 import { createTestKitchen } from '../../support/testKitchen.js';
 import { renderApp } from './renderApp.jsx';
 import { advanceTime, pressButton, pressKeys, pressRole } from './userActions.js';

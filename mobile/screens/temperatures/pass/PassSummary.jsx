@@ -12,9 +12,9 @@ import { NavigationRow } from '@/components/rows/NavigationRow';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { EQUIPMENT_ICONS } from '@/constants/icons';
 import { SPACING } from '@/constants/sizes';
-import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/useForm';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/useDoubleTapGuard';
 import { describeRecord, getRecordContent, joinParts, listRecordMarkers } from '@/i18n/records';
-import { useHasElapsed } from '@/screens/temperatures/pass/useHasElapsed';
+import { useHasElapsed } from '@/hooks/useHasElapsed';
 
 function SummaryRow({ equipmentId, reference }) {
   const navigation = useNavigation();

@@ -8,10 +8,10 @@ import { usePlausibilityCheck } from '@/components/temperatures/usePlausibilityC
 import { SPACING } from '@/constants/sizes';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDiscardConfirmation, useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/useForm';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/useDoubleTapGuard';
 import { EntryLayout } from '@/screens/temperatures/pass/EntryLayout';
 import { ReadingStatus } from '@/screens/temperatures/pass/ReadingStatus';
-import { useHasElapsed } from '@/screens/temperatures/pass/useHasElapsed';
+import { useHasElapsed } from '@/hooks/useHasElapsed';
 import { useReadingInput } from '@/screens/temperatures/pass/useReadingInput';
 
 /**

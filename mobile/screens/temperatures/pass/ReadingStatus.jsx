@@ -6,7 +6,7 @@ import { FieldFrame } from '@/components/inputs/FieldFrame';
 import { getTemperatureError } from '@/components/inputs/TemperatureField';
 import { SPACING } from '@/constants/sizes';
 import { getErrorMessage } from '@/i18n/errorMessages';
-import { useHasElapsed } from '@/screens/temperatures/pass/useHasElapsed';
+import { useHasElapsed } from '@/hooks/useHasElapsed';
 import { getVerdictBadge } from '@/screens/temperatures/verdictBadge';
 
 const TYPING_PAUSE_MS = 1500;
