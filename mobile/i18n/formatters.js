@@ -91,8 +91,12 @@ export function createFormatters({ t, language, timeZone, businessDate, calendar
       const days = Math.floor(totalMinutes / MINUTES_PER_DAY);
       const hours = Math.floor(totalMinutes / 60) % 24;
       const minutes = totalMinutes % 60;
-      if (days > 0) return t('common.duration.days', { days, hours });
-      return t(hours > 0 ? 'common.duration.hours' : 'common.duration.minutes', { hours, minutes });
+      const parts = [
+        days > 0 && t('common.duration.days', { days }),
+        hours > 0 && t('common.duration.hours', { hours }),
+        days === 0 && (minutes > 0 || hours === 0) && t('common.duration.minutes', { minutes }),
+      ];
+      return parts.filter(Boolean).join(' ');
     },
 
     /** A measured value: "−19.0°C". */

@@ -8,11 +8,11 @@ import { useBusinessDate } from '@/hooks/store/useClock';
 import { ArchiveList } from '@/screens/archive/ArchiveList';
 import { RecordTypeField } from '@/screens/archive/RecordTypeField';
 
-export function ArchiveScreen() {
+export function ArchiveScreen({ route }) {
   const { t } = useTranslation();
   const businessDate = useBusinessDate();
   const [pickedDate, setPickedDate] = useState(null);
-  const [recordType, setRecordType] = useState(null);
+  const [recordType, setRecordType] = useState(route.params?.recordType ?? null);
   const toDate = pickedDate ?? businessDate;
 
   return (

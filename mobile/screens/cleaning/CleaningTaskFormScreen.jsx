@@ -12,14 +12,19 @@ import { useCleaningTaskForm } from '@/screens/cleaning/useCleaningTaskForm';
 import { useTaskStatus } from '@/screens/cleaning/useTaskStatuses';
 
 export function CleaningTaskFormScreen({ navigation, route }) {
-  const { taskId, frequency: initialFrequency = 'daily' } = route.params ?? {};
+  const { taskId, name: initialName, frequency: initialFrequency = 'daily' } = route.params ?? {};
   const { t } = useTranslation();
   const { formatText } = useFormatters();
   const businessDate = useBusinessDate();
   const task = useRecordSnapshot('cleaningTasks', taskId);
   // `firstDueDate` has no effect once the task has a completion.
   const hasCompletion = Boolean(useTaskStatus(taskId)?.lastCompletion);
-  const form = useCleaningTaskForm({ task, initialFrequency, onSaved: navigation.goBack });
+  const form = useCleaningTaskForm({
+    task,
+    initialName,
+    initialFrequency,
+    onSaved: navigation.goBack,
+  });
 
   function handleFrequencyChange(frequency) {
     if (frequency === form.values.frequency) return;

@@ -16,14 +16,15 @@ import { useForm } from '@/hooks/useForm';
 
 const OPTIONAL_NOTE_LIMITS = { minLength: 0, maxLength: TEXT_LIMITS.note };
 
-/** Edits `task`, or creates one with `initialFrequency` when `task` is undefined. */
-export function useCleaningTaskForm({ task, initialFrequency, onSaved }) {
+/** Edits `task`, or creates one when `task` is undefined. */
+export function useCleaningTaskForm({ task, initialName, initialFrequency, onSaved }) {
   const { t, i18n } = useTranslation();
   const { language } = i18n;
   const recordWriter = useRecordWriter();
   const businessDate = useBusinessDate();
   const tasks = useRecords('cleaningTasks');
   const initialTask = task ?? {
+    name: initialName,
     frequency: initialFrequency,
     intervalDays: DEFAULT_INTERVAL_DAYS[initialFrequency],
     firstDueDate: businessDate,

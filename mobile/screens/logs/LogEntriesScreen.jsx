@@ -92,7 +92,7 @@ export function LogEntriesScreen({ navigation, route }) {
             variant="text"
             icon="archive-outline"
             label={t('logs.openArchive')}
-            onPress={() => navigation.navigate('Archive')}
+            onPress={() => navigation.navigate('Archive', { recordType: type })}
           />
         }
         placeholder={

@@ -147,7 +147,7 @@ export const CHECK_ITEMS_BY_PHASE = {
       key: 'prove_it',
       label: {
         en: "Today's Prove-it checks are in the diary",
-        tr: 'Bugünkü Kanıtla kontrolleri günlüğe yazıldı',
+        tr: 'Bugünkü kanıtlama kontrolleri günlüğe yazıldı',
       },
       linkedLog: 'prove_it',
       safeMethodKey: 'prove_it',

@@ -53,7 +53,7 @@ Her ek kontrolü yaptığınız anda günlüğe ekleyin.
   },
   {
     key: 'prove_it',
-    title: { en: 'Prove it', tr: 'Kanıtla' },
+    title: { en: 'Prove it', tr: 'Kanıtlama' },
     body: {
       en: `Put the probe's tip in the middle of the food, wait for a steady number and record it in the diary.
 A measurement shows that your way of working is safe.

@@ -1,0 +1,34 @@
+import { createI18n } from '@/i18n/createI18n';
+import { createFormatters } from '@/i18n/formatters';
+
+function getFormatters(language = 'en') {
+  const dates = { businessDate: '2027-01-07', calendarDate: '2027-01-07' };
+  return createFormatters({
+    t: createI18n(language).t,
+    language,
+    timeZone: 'Europe/London',
+    ...dates,
+  });
+}
+
+test.each([
+  [0, '0 min'],
+  [60, '1 h'],
+  [90, '1 h 30 min'],
+  [1440, '1 d'],
+  [1630, '1 d 3 h'],
+])('formats %d minutes as %s', (minuteCount, expectedText) => {
+  expect(getFormatters().formatDuration(minuteCount)).toBe(expectedText);
+});
+
+test.each([
+  ['2027-01-07T10:41:00.000Z', 'Today 10:41'],
+  ['2027-01-06T23:59:00.000Z', 'Yesterday 23:59'],
+  ['2026-08-01T23:30:00.000Z', '2 Aug 2026 00:30'],
+])('formats %s as %s', (timestamp, expectedText) => {
+  expect(getFormatters().formatTimestamp(timestamp)).toBe(expectedText);
+});
+
+test('formats a temperature with a decimal comma in Turkish', () => {
+  expect(getFormatters('tr').formatTemperature(-19)).toBe('−19,0°C');
+});
