@@ -17,6 +17,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+    actionTimeout: 30_000,
     locale: 'en-GB',
     screenshot: 'only-on-failure',
   },
