@@ -20,6 +20,7 @@ function serveBundleFile(route) {
 
 /** Adds the real API as `server`, and `openDevice()`, which returns a new device's page. */
 export const test = baseTest.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
   async server({}, runTest) {
     const server = await startTestServer();
     await runTest(server);
