@@ -10,6 +10,7 @@ export * from './dueTimes.js';
 export * from './nextUp.js';
 export * from './probeChecks.js';
 export * from './readConfirmations.js';
+export * from './repeatedProblems.js';
 export * from './reviews.js';
 export * from './reviewSchedule.js';
 export {

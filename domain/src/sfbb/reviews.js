@@ -44,6 +44,11 @@ export function getUnansweredQuestionKeys(answersByKey) {
   return REVIEW_QUESTION_KEYS.filter((questionKey) => !answersByKey[questionKey]?.answer);
 }
 
+/** A serious or repeated problem is recorded together with the action that was taken. */
+export function isReviewActionRequired({ repeatedProblems }, problems) {
+  return repeatedProblems.length > 0 || problems.trim() !== '';
+}
+
 /** Returns the fields of a signed review, with a copy of the findings in `content`. */
 export function buildReviewFields(content, { answersByKey, problems = '', actions = '' }) {
   const { fromDate, toDate, openFlags, repeatedProblems } = content;

@@ -5,6 +5,7 @@ import {
   getLatestReview,
   getReviewContent,
   getReviewSchedule,
+  isReviewActionRequired,
   REVIEW_QUESTION_KEYS,
   TEXT_LIMITS,
 } from '@apronlog/domain';
@@ -141,4 +142,18 @@ describe('buildReviewFields', () => {
     });
     assert.equal(review.repeatedProblemCount, 61);
   });
+});
+
+describe('isReviewActionRequired', () => {
+  const repeatedProblem = { type: 'unsigned_diary', key: 'diary', count: 3 };
+
+  for (const [caseName, repeatedProblems, problems, expected] of [
+    ['a repeated problem', [repeatedProblem], '', true],
+    ['a serious problem', [], 'Mice', true],
+    ['blank text and no repeated problem', [], '  ', false],
+  ]) {
+    it(`is ${expected} for ${caseName}`, () => {
+      assert.equal(isReviewActionRequired({ repeatedProblems }, problems), expected);
+    });
+  }
 });
