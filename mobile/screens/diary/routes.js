@@ -1,1 +1,3 @@
-export const DIARY_SCREENS = {};
+import { DiaryEntryFormScreen } from '@/screens/diary/DiaryEntryFormScreen';
+
+export const DIARY_SCREENS = { DiaryEntryForm: DiaryEntryFormScreen };
