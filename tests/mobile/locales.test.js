@@ -3,7 +3,15 @@ import { join } from 'node:path';
 import en from '@/constants/locales/en';
 import tr from '@/constants/locales/tr';
 
-const SOURCE_DIRECTORIES = ['adapters', 'components', 'hooks', 'i18n', 'navigation', 'screens'];
+const SOURCE_DIRECTORIES = [
+  'adapters',
+  'components',
+  'hooks',
+  'i18n',
+  'navigation',
+  'reports',
+  'screens',
+];
 
 function flattenMessages(messages, prefix = '') {
   return Object.entries(messages).flatMap(([key, value]) =>

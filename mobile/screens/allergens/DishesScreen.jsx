@@ -9,6 +9,7 @@ import { SearchField } from '@/components/inputs/SearchField';
 import { ItemList } from '@/components/layout/ItemList';
 import { Screen } from '@/components/layout/Screen';
 import { SyncRefreshControl } from '@/components/layout/SyncRefreshControl';
+import { useMatrixSheet } from '@/components/reports/useMatrixSheet';
 import { useCanConfigure } from '@/hooks/store/useStaff';
 import { NoDishesPlaceholder, useAddDishAction } from '@/screens/allergens/NoDishesPlaceholder';
 
@@ -17,6 +18,7 @@ export function DishesScreen({ navigation }) {
   const dishes = useDishes();
   const canConfigure = useCanConfigure();
   const addAction = useAddDishAction();
+  const { printAction, matrixSheet } = useMatrixSheet();
   const [query, setQuery] = useState('');
 
   if (dishes.length === 0) {
@@ -28,7 +30,12 @@ export function DishesScreen({ navigation }) {
   }
 
   return (
-    <Screen title={t('more.items.dishes')} addAction={addAction} isScrollable={false}>
+    <Screen
+      title={t('more.items.dishes')}
+      headerActions={[printAction]}
+      addAction={addAction}
+      isScrollable={false}
+    >
       <ItemList
         items={filterDishes(dishes, { query })}
         renderItem={(dish) => (
@@ -59,6 +66,7 @@ export function DishesScreen({ navigation }) {
         }
         refreshControl={<SyncRefreshControl />}
       />
+      {matrixSheet}
     </Screen>
   );
 }
