@@ -1,7 +1,7 @@
 import axios from 'axios';
 import { ApiError } from './ApiError.js';
 
-const REQUEST_TIMEOUT_MS = 10_000;
+export const REQUEST_TIMEOUT_MS = 10_000;
 
 // The axios error is not kept as the cause: its config holds tokens and passwords.
 function convertToApiError({ code, message, response }) {

@@ -10,6 +10,7 @@ const SYNC_STATE_KEY = 'syncState';
 const PENDING_PREFIX = 'pending/';
 const DAY_PREFIX = 'day/';
 const RECORD_PREFIX = 'record/';
+const RECHECK_PREFIX = 'recheck/';
 const UPLOAD_PREFIX = 'upload/';
 const LOCAL_PREFIX = 'local/';
 
@@ -46,6 +47,22 @@ export function createKitchenStorage(storage, kitchenId) {
     return syncState;
   }
 
+  function readRecheckLinks(readingIds) {
+    return json.readValues(readingIds.map((readingId) => RECHECK_PREFIX + readingId));
+  }
+
+  /** A reading does not name the flags that count it as their re-check, so this index does. */
+  async function indexRecheckLinks(writes) {
+    const actions = writes.map(({ payload }) => payload).filter((item) => item.recheckReadingId);
+    const storedLinks = await readRecheckLinks(actions.map((action) => action.recheckReadingId));
+    const linksById = new Map(storedLinks.map((link) => [link.readingId, link]));
+    for (const { recheckReadingId: readingId, businessDate } of actions) {
+      const flagDates = new Set(linksById.get(readingId)?.flagDates).add(businessDate);
+      linksById.set(readingId, { readingId, flagDates: [...flagDates] });
+    }
+    await json.writeValues([...linksById].map(([id, link]) => [RECHECK_PREFIX + id, link]));
+  }
+
   return {
     /** Reads everything that is not stored by date. */
     async readUndatedState() {
@@ -76,7 +93,13 @@ export function createKitchenStorage(storage, kitchenId) {
       return ids.some((id) => text.includes(id)) ? JSON.parse(text) : [];
     },
 
+    /** Lists the dates of the synced actions that count one of `readingIds` as their re-check. */
+    async listRecheckedFlagDates(readingIds) {
+      return (await readRecheckLinks(readingIds)).flatMap(({ flagDates }) => flagDates);
+    },
+
     async mergeSyncedWrites(writes) {
+      await indexRecheckLinks(writes);
       const writesByKey = groupBy(writes, getSyncedKey);
       const storedValues = await json.readValues([...writesByKey.keys()]);
       const storedByKey = new Map(storedValues.map((value) => [getSyncedKey(value[0]), value]));

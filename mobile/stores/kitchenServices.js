@@ -45,6 +45,8 @@ export function createKitchenServices({ adapters, sessionStore, clockStore, getN
   /** Pending writes stay under the kitchen's keys, and are sent when its owner signs in again. */
   async function signOut() {
     await syncStore.stopSync();
+    // The last sync can have ended the session, and must then not be started again.
+    if (!sessionStore.getState().session) return;
     try {
       await sessionStore.endSession();
     } catch (error) {

@@ -1,9 +1,7 @@
 import {
-  addDays,
   addWrites,
   createRecordSet,
   EMPTY_RECORD_SET,
-  filterDays,
   findRecord,
   getBusinessDate,
   getKitchen,
@@ -14,12 +12,13 @@ import {
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import {
+  addAffectedDays,
   addPrecedingRecords,
   addStoredDays,
-  canChangeLatestRecord,
   getPreloadDates,
   getRecentStartDate,
   getWriteDates,
+  unloadDays,
 } from '../persistence/dayLoading.js';
 import { INITIAL_SYNC_STATE } from '../persistence/kitchenStorage.js';
 
@@ -64,18 +63,28 @@ export function createRecordStore({ kitchenStorage, getNow }) {
     return getBusinessDate(getNow(), getKitchen(recordSet));
   }
 
+  /** A clock that is ahead must not leave the real recent days unloaded once it is corrected. */
+  function getStartDate(recordSet, { serverTime }) {
+    const now = getNow();
+    const timestamp = serverTime && serverTime < now ? serverTime : now;
+    return getRecentStartDate(getBusinessDate(timestamp, getKitchen(recordSet)));
+  }
+
+  function addDaysAffectedBy(recordSet, writes) {
+    const businessDate = getCurrentDate(recordSet);
+    return addAffectedDays(recordSet, kitchenStorage, { writes, businessDate });
+  }
+
   /** Returns `recordSet` with `writes`, and with the stored days that they depend on. */
   async function addWritesWithDays(recordSet, writes) {
     const baseSet = await addStoredDays(recordSet, kitchenStorage, getWriteDates(writes));
-    const result = addWrites(baseSet, writes);
-    if (!writes.some(canChangeLatestRecord)) return result;
-    return addPrecedingRecords(result, kitchenStorage, addDays(getCurrentDate(result), 1));
+    return addDaysAffectedBy(addWrites(baseSet, writes), writes);
   }
 
   async function loadRecords() {
     const { syncState, pendingWrites, undatedWrites } = await kitchenStorage.readUndatedState();
     const undatedSet = createRecordSet(undatedWrites);
-    const startDate = getRecentStartDate(getCurrentDate(undatedSet));
+    const startDate = getStartDate(undatedSet, syncState);
     const recentDates = (await kitchenStorage.listStoredDates()).filter(
       (date) => date >= startDate,
     );
@@ -99,25 +108,25 @@ export function createRecordStore({ kitchenStorage, getNow }) {
     return recordSet;
   }
 
-  /** Stores `writes` in order. After a failure, the writes before it stay saved. */
+  /** Stores `writes` in order, so that a crash never leaves one without those before it. */
   async function enqueueWrites(writes) {
-    const recordSet = await addWritesWithDays(getState().recordSet, writes);
-    const pendingWrites = [...getState().pendingWrites];
-    let storedCount = 0;
+    const { recordSet: previousSet, pendingWrites } = getState();
+    const recordSet = await addWritesWithDays(previousSet, writes);
+    const firstIndex = (pendingWrites.at(-1)?.queueIndex ?? 0) + 1;
+    const newItems = writes.map((write, index) => ({
+      write,
+      queueIndex: firstIndex + index,
+      attempts: 0,
+      error: null,
+    }));
     try {
-      for (const write of writes) {
-        const queueIndex = (pendingWrites.at(-1)?.queueIndex ?? 0) + 1;
-        const pendingWrite = { write, queueIndex, attempts: 0, error: null };
-        await kitchenStorage.writePendingWrite(pendingWrite);
-        pendingWrites.push(pendingWrite);
-        storedCount += 1;
-      }
-    } finally {
-      setState({
-        recordSet: removeUnsyncedWrites(recordSet, writes.slice(storedCount)),
-        pendingWrites,
-      });
+      for (const item of newItems) await kitchenStorage.writePendingWrite(item);
+    } catch (error) {
+      // The form keeps its values, so saving again would duplicate the writes that were stored.
+      await kitchenStorage.removePendingWrites(writes.map((write) => write.id));
+      throw error;
     }
+    setState({ recordSet, pendingWrites: [...pendingWrites, ...newItems] });
   }
 
   /** Applies `getChanges(pendingWrite)` to each pending write whose id is in `writeIds`. */
@@ -132,8 +141,9 @@ export function createRecordStore({ kitchenStorage, getNow }) {
 
     const visibleWrites = changedItems.filter(isVisible).map(({ write }) => write);
     const hiddenWrites = changedItems.filter((item) => !isVisible(item)).map(({ write }) => write);
-    const recordSet = await addWritesWithDays(getState().recordSet, visibleWrites);
-    setState({ recordSet: removeUnsyncedWrites(recordSet, hiddenWrites), pendingWrites });
+    const mergedSet = await addWritesWithDays(getState().recordSet, visibleWrites);
+    const visibleSet = removeUnsyncedWrites(mergedSet, hiddenWrites);
+    setState({ recordSet: await addDaysAffectedBy(visibleSet, hiddenWrites), pendingWrites });
   }
 
   /** Removes the pending writes for which `shouldRemove(pendingWrite)` is true. */
@@ -183,14 +193,18 @@ export function createRecordStore({ kitchenStorage, getNow }) {
     await kitchenStorage.writeSyncState(syncState);
 
     // No screen is open during a first pull, so memory keeps only what start-up would load.
-    const startDate = getRecentStartDate(businessDate);
+    const startDate = getStartDate(mergedSet, syncState);
     const requiredDates = new Set([
       ...preloadDates,
       ...getWriteDates(previousState.pendingWrites.map(({ write }) => write)),
     ]);
     const recordSet = previousState.syncState.isFirstPullComplete
       ? mergedSet
-      : filterDays(mergedSet, (date) => date >= startDate || requiredDates.has(date));
+      : await unloadDays(
+          mergedSet,
+          kitchenStorage,
+          (date) => date >= startDate || requiredDates.has(date),
+        );
     setState({ recordSet, syncState });
 
     const pulledIds = new Set(writes.map((write) => write.id));

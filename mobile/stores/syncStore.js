@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { getRequestTimeoutMs } from '../sync/requestTimeout.js';
 import { getRetryDelayMs } from '../sync/retryDelay.js';
 import { runSync } from '../sync/runSync.js';
 
@@ -19,20 +20,27 @@ export function createSyncStore({ client, ...dependencies }) {
   let runningSync = null;
   let isSyncRequested = false;
   let timerId;
+  // Both outlive a failed sync, so that the next one gets further.
+  let timeoutCount = 0;
+  const acceptedIds = new Set();
 
   function countPulledWrites(page) {
     setState({ pulledWriteCount: getState().pulledWriteCount + page.writes.length });
   }
 
   async function attemptSync(signal) {
+    const timeout = getRequestTimeoutMs(timeoutCount);
     try {
       await runSync({
         ...dependencies,
-        client: { sendRequest: (config) => client.sendRequest({ ...config, signal }) },
+        client: { sendRequest: (config) => client.sendRequest({ timeout, ...config, signal }) },
+        acceptedIds,
         onPagePulled: countPulledWrites,
       });
+      timeoutCount = 0;
       setState({ error: null, failureCount: 0 });
     } catch (error) {
+      if (error.code === 'timeout') timeoutCount += 1;
       setState({ error, failureCount: getState().failureCount + 1 });
     }
   }

@@ -11,9 +11,17 @@ export function createUploadStore({ kitchenId, kitchenStorage, fileStore }) {
     return getState().pendingUploads.filter((upload) => upload.fileKey !== fileKey);
   }
 
+  function isQueued({ fileKey }) {
+    return getState().pendingUploads.some((upload) => upload.fileKey === fileKey);
+  }
+
+  function appendUpload(upload) {
+    setState({ pendingUploads: [...getOtherUploads(upload.fileKey), upload] });
+  }
+
   async function saveUpload(upload) {
     await kitchenStorage.writePendingUpload(upload);
-    setState({ pendingUploads: [...getOtherUploads(upload.fileKey), upload] });
+    appendUpload(upload);
   }
 
   async function removeUpload(fileKey) {
@@ -34,7 +42,12 @@ export function createUploadStore({ kitchenId, kitchenStorage, fileStore }) {
       await postFile(client, { fileKey, uploadPart: await fileStore.getUploadPart(file) });
       await removeUpload(fileKey);
     } catch (error) {
-      if (!isPermanentError(error)) throw error;
+      if (!isQueued(upload)) return;
+      if (!isPermanentError(error)) {
+        // A file that is too large for this link must not block smaller ones.
+        appendUpload(upload);
+        throw error;
+      }
       await saveUpload({ ...upload, error: { code: error.code, message: error.message } });
     }
   }
@@ -56,7 +69,8 @@ export function createUploadStore({ kitchenId, kitchenStorage, fileStore }) {
 
     async uploadPendingFiles(client) {
       for (const upload of getState().pendingUploads) {
-        if (!upload.error) await uploadFile(client, upload);
+        // Deleting a document removes its upload, also while an earlier one is running.
+        if (!upload.error && isQueued(upload)) await uploadFile(client, upload);
       }
     },
 

@@ -19,14 +19,15 @@ async function pushBatch({ client, recordStore }, writes) {
 }
 
 /**
- * Sends the queue once, and marks rejected writes as failed. Returns the ids of accepted writes,
- * which stay in the queue until a pull has stored the server's copy.
+ * Sends the queue once, and marks rejected writes as failed. Accepted writes join `acceptedIds`, and
+ * stay in the queue until a pull has stored the server's copy.
  */
-export async function pushPendingWrites({ client, recordStore }) {
+export async function pushPendingWrites({ client, recordStore, acceptedIds }) {
   const queuedItems = recordStore.getState().pendingWrites.filter(({ error }) => !error);
-  const acceptedIds = new Set();
 
   for (const writes of splitIntoBatches(queuedItems.map(({ write }) => write))) {
+    // On a link that keeps dropping, starting from the first batch would never reach the last.
+    if (writes.every(({ id }) => acceptedIds.has(id))) continue;
     const errorsById = new Map();
     for (const { id, status, error } of await pushBatch({ client, recordStore }, writes)) {
       if (status === 'accepted') acceptedIds.add(id);

@@ -23,7 +23,8 @@ async function resendWrites({ client, recordStore }, storedWrites) {
  * so an interrupted recovery starts again.
  */
 export async function resendStoredWrites(dependencies) {
-  const { recordStore, kitchenStorage } = dependencies;
+  const { recordStore, kitchenStorage, acceptedIds } = dependencies;
+  acceptedIds.clear();
   const { undatedWrites } = await kitchenStorage.readUndatedState();
   await resendWrites(dependencies, undatedWrites);
   for (const dates of splitIntoChunks(await kitchenStorage.listStoredDates(), DAYS_PER_READ)) {

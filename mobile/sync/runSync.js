@@ -4,8 +4,8 @@ import { pushPendingWrites } from './pushWrites.js';
 
 /** Pushes the queue, pulls, then uploads files. Rejects on the first error that needs a retry. */
 export async function runSync(dependencies) {
-  const { client, recordStore, uploadStore } = dependencies;
-  const acceptedIds = await pushPendingWrites(dependencies);
+  const { client, recordStore, uploadStore, acceptedIds } = dependencies;
+  await pushPendingWrites(dependencies);
   await pullWrites(dependencies);
 
   // After a crash between saving the cursor and clearing the queue, no pull returns these again.
@@ -13,5 +13,7 @@ export async function runSync(dependencies) {
     ({ write }) =>
       acceptedIds.has(write.id) && isWriteSynced(recordStore.getState().recordSet, write),
   );
+  // A restore has lost any accepted write that is still queued, so the next sync sends it again.
+  acceptedIds.clear();
   await uploadStore.uploadPendingFiles(client);
 }
