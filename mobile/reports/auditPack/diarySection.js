@@ -17,7 +17,7 @@ import { buildFootnoteTable, getFootnoteMark, listAllRecords } from './recordTex
 const FIELD_WEIGHTS_BY_TYPE = {
   note: { problem: 39, action: 39 },
   extra_check: { check: 16, details: 62 },
-  prove_it: { safeMethod: 18, food: 16, proof: 31, temperature: 13 },
+  prove_it: { safeMethod: 15, food: 14, proof: 39, temperature: 13.5 },
   probe_check: { icedTemperature: 14, boilingTemperature: 15, result: 14, action: 35 },
 };
 const STATUS_STYLES = { unsigned: 'smallAlert', today: 'smallMuted', closed: 'smallMuted' };

@@ -9,7 +9,7 @@ import {
 } from './recordText.js';
 
 const FIELD_WEIGHTS_BY_TYPE = {
-  delivery: { supplier: 21, goods: 27, storageType: 10, temperature: 13.5, result: 11 },
+  delivery: { supplier: 21, goods: 26, storageType: 11, temperature: 13.5, result: 11 },
   prep: { food: 26, note: 52 },
   cooling: { food: 17, startedAt: 16, endedAt: 22, result: 38 },
   waste: { food: 28, quantity: 16, reason: 34 },
