@@ -32,8 +32,8 @@ export function buildTrainingTables(context) {
       note: t('reports.currentStaffNote', { date: formatters.formatDate(businessDate) }),
       columns: [
         { label: t('records.fields.staffMember'), weight: 1.2 },
-        { label: t('records.fields.course'), weight: 2.3 },
-        { label: t('records.fields.completedOn'), weight: 1.1 },
+        { label: t('records.fields.course'), weight: 2.1 },
+        { label: t('records.fields.completedOn'), weight: 1.3 },
         { label: t('records.fields.expiresOn'), weight: 1.1 },
         { label: t('records.fields.status'), weight: 1.1 },
         { label: t('reports.columns.certificate') },
