@@ -20,7 +20,11 @@ export async function findKitchen(database, kitchenId) {
 
 /** Like `findKitchen`, and holds the row lock until the transaction of `client` ends. */
 export async function lockKitchen(client, kitchenId) {
-  const { rows } = await client.query(`${SELECT_KITCHEN} FOR UPDATE`, [kitchenId]);
+  const { rows } = await client.query({
+    name: 'lock_kitchen',
+    text: `${SELECT_KITCHEN} FOR UPDATE`,
+    values: [kitchenId],
+  });
   return rows.map(mapKitchenRow)[0];
 }
 

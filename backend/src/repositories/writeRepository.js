@@ -56,8 +56,10 @@ export async function findStaffWrites(database, kitchenId) {
 /** Numbers `writes` from the kitchen's `last_sequence` and inserts them. */
 export async function appendWrites(client, kitchenId, writes) {
   if (writes.length === 0) return;
-  await client.query(
-    `WITH kitchen AS (
+  // A named statement is planned once per connection. Planning costs more than inserting one write.
+  await client.query({
+    name: 'append_writes',
+    text: `WITH kitchen AS (
       UPDATE kitchens SET last_sequence = last_sequence + $3 WHERE id = $1
       RETURNING last_sequence - $3 AS previous_sequence
     )
@@ -70,6 +72,6 @@ export async function appendWrites(client, kitchenId, writes) {
         "createdAt" timestamptz, payload jsonb),
       jsonb_array_elements_text($2)
     ) WITH ORDINALITY`,
-    [kitchenId, JSON.stringify(writes), writes.length],
-  );
+    values: [kitchenId, JSON.stringify(writes), writes.length],
+  });
 }
