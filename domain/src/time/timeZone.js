@@ -2,7 +2,7 @@ import { formatInTimeZone } from 'date-fns-tz';
 import { DAY_MS, MINUTE_MS, parseTimeOfDay } from './calendar.js';
 
 // date-fns-tz calls Intl, which is too slow on Hermes to call per record.
-const offsetCache = new Map();
+const offsetCachesByZone = new Map();
 
 function computeOffsetMs(epochMs, timeZone) {
   const offset = formatInTimeZone(epochMs, timeZone, 'xxx');
@@ -11,9 +11,10 @@ function computeOffsetMs(epochMs, timeZone) {
 }
 
 function getMidnightOffsetMs(epochDay, timeZone) {
-  const key = `${timeZone} ${epochDay}`;
-  if (!offsetCache.has(key)) offsetCache.set(key, computeOffsetMs(epochDay * DAY_MS, timeZone));
-  return offsetCache.get(key);
+  if (!offsetCachesByZone.has(timeZone)) offsetCachesByZone.set(timeZone, new Map());
+  const cache = offsetCachesByZone.get(timeZone);
+  if (!cache.has(epochDay)) cache.set(epochDay, computeOffsetMs(epochDay * DAY_MS, timeZone));
+  return cache.get(epochDay);
 }
 
 function getOffsetMs(epochMs, timeZone) {
