@@ -1,11 +1,15 @@
 import { sortByText } from '@apronlog/domain';
 import { listRecordMarkers } from '@/i18n/records';
-import { createCaptionNode, createCardNode, createHeadingNode } from '@/screens/inspection/nodes';
+import { createCaptionNode, createCardNode } from '@/screens/inspection/nodes';
 import { createCountBadge } from '@/screens/inspection/sections/badges';
 
 function listTrainingNodes({ staffMember, entries }, { t }) {
   // Two people can have the same name, so neither key is its node's text.
-  const headingNode = { ...createHeadingNode(staffMember.name), key: staffMember.id };
+  const headingNode = {
+    key: staffMember.id,
+    type: 'heading',
+    props: { title: staffMember.name, color: 'text' },
+  };
   if (entries.length === 0) {
     const captionNode = createCaptionNode(t('inspection.training.none'));
     return [headingNode, { ...captionNode, key: `${staffMember.id} caption` }];
