@@ -1,5 +1,5 @@
 import { isEqualJson } from '@apronlog/domain';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -59,9 +59,9 @@ export function useForm({
 
   const errors = areErrorsVisible ? getErrors(values) : {};
 
-  function updateValues(changes) {
+  const updateValues = useCallback((changes) => {
     setValues((current) => ({ ...current, ...changes }));
-  }
+  }, []);
 
   /** Returns the `value`, `onChange` and `error` props that every input component takes. */
   function getFieldProps(name) {
