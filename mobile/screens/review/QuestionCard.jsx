@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/buttons/ActionButton';
@@ -74,10 +74,17 @@ function AnswerFields({ number, hasNoteField, value = {}, errors = {}, onChange 
   );
 }
 
-/** One question with its evidence. It is read-only without `answerProps`. */
-export function QuestionCard({ question, number, answerProps }) {
+/** One question with its evidence. Memoized, so that a keystroke does not render all twelve. */
+export const QuestionCard = memo(function QuestionCard({
+  question,
+  number,
+  isEditable,
+  value,
+  errors,
+  updateValues,
+}) {
   const context = useDescriptionContext();
-  const [hasNoteField, setHasNoteField] = useState(Boolean(answerProps?.value?.note));
+  const [hasNoteField, setHasNoteField] = useState(Boolean(value?.note));
   const { t } = context;
   const { questionKey } = question;
 
@@ -87,7 +94,7 @@ export function QuestionCard({ question, number, answerProps }) {
         <AppText role="heading" variant="subtitle" style={styles.title}>
           {`${number}. ${t(`records.reviewQuestions.${questionKey}`)}`}
         </AppText>
-        {answerProps && !hasNoteField && (
+        {isEditable && !hasNoteField && (
           <View style={styles.noteButton}>
             <IconAction
               icon="note-plus-outline"
@@ -107,15 +114,21 @@ export function QuestionCard({ question, number, answerProps }) {
           text={text}
         />
       ))}
-      {answerProps && (
+      {isEditable && (
         <>
           <QuestionLink questionKey={questionKey} />
-          <AnswerFields number={number} hasNoteField={hasNoteField} {...answerProps} />
+          <AnswerFields
+            number={number}
+            hasNoteField={hasNoteField}
+            value={value}
+            errors={errors}
+            onChange={(changes) => updateValues({ [questionKey]: { ...value, ...changes } })}
+          />
         </>
       )}
     </SurfaceCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'flex-start' },

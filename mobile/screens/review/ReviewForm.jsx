@@ -91,7 +91,7 @@ function SignFooter({ form }) {
   const { name } = useActiveStaff();
   const { showMessage } = useFeedback();
   const total = REVIEW_QUESTION_KEYS.length;
-  const answeredCount = total - getUnansweredQuestionKeys(form.values.answersByKey).length;
+  const answeredCount = total - getUnansweredQuestionKeys(form.values).length;
 
   // An error scrolls into sight only when it first appears, so a later attempt names it.
   function signReview() {
@@ -128,7 +128,7 @@ export function ReviewForm({ schedule, draft, ...screenProps }) {
     () => getReviewContent(recordSet, { fromDate, toDate, now }),
     [recordSet, fromDate, toDate, now],
   );
-  const { form, getAnswerProps } = useReviewForm(content, draft);
+  const form = useReviewForm(content, draft);
 
   return (
     <Screen footer={canSign && <SignFooter form={form} />} {...screenProps}>
@@ -142,7 +142,10 @@ export function ReviewForm({ schedule, draft, ...screenProps }) {
           key={question.questionKey}
           question={question}
           number={index + 1}
-          answerProps={canSign ? getAnswerProps(question.questionKey) : undefined}
+          isEditable={canSign}
+          value={form.values[question.questionKey]}
+          errors={form.errors[question.questionKey]}
+          updateValues={form.updateValues}
         />
       ))}
       {canSign && <ConclusionFields form={form} content={content} />}

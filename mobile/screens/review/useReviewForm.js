@@ -14,7 +14,8 @@ import { useAdapters } from '@/hooks/store/useServices';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useForm } from '@/hooks/useForm';
 
-const EMPTY_VALUES = { answersByKey: {}, problems: '', actions: '' };
+// Each answered question adds `[questionKey]: { answer, note }`.
+const EMPTY_VALUES = { problems: '', actions: '' };
 const BODY_LIMITS = { minLength: 0, maxLength: TEXT_LIMITS.body };
 
 /** Returns `{ answer, note }` errors, or undefined when there is neither. */
@@ -33,7 +34,7 @@ export function useReviewForm(content, draft) {
   const { showMessage } = useFeedback();
   const { fromDate } = content;
 
-  function getErrors({ answersByKey, problems, actions }) {
+  function getErrors({ problems, actions, ...answersByKey }) {
     const lacksAction = isReviewActionRequired(content, problems) && actions.trim() === '';
     return {
       ...Object.fromEntries(
@@ -49,8 +50,8 @@ export function useReviewForm(content, draft) {
     initialValues: draft.value?.fromDate === fromDate ? draft.value.values : EMPTY_VALUES,
     getErrors,
     confirmsDiscard: false,
-    async onSubmit(values) {
-      const fields = buildReviewFields(content, values);
+    async onSubmit({ problems, actions, ...answersByKey }) {
+      const fields = buildReviewFields(content, { answersByKey, problems, actions });
       const review = await recordWriter.createRecord('periodicReviews', fields);
       haptics.playFeedback('success');
       showMessage(t('review.signed'));
@@ -63,18 +64,5 @@ export function useReviewForm(content, draft) {
     if (form.values !== EMPTY_VALUES) storeDraft(form.values);
   }, [form.values]);
 
-  function getAnswerProps(questionKey) {
-    const { answersByKey } = form.values;
-    const value = answersByKey[questionKey];
-    return {
-      value,
-      errors: form.errors[questionKey],
-      onChange: (changes) =>
-        form.updateValues({
-          answersByKey: { ...answersByKey, [questionKey]: { ...value, ...changes } },
-        }),
-    };
-  }
-
-  return { form, getAnswerProps };
+  return form;
 }
