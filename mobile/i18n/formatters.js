@@ -13,13 +13,15 @@ const DATE_LOCALES = { en: enGB, tr };
 export const DECIMAL_SEPARATORS = { en: '.', tr: ',' };
 export const MINUS_SIGN = '−';
 
-const DATE_PATTERNS = {
+const SHARED_DATE_PATTERNS = {
   short: 'd MMM',
   medium: 'd MMM yyyy',
-  long: 'EEEE d MMMM',
-  weekdayAndDate: 'EEE d MMM',
   weekday: 'EEEE',
   month: 'MMMM yyyy',
+};
+const DATE_PATTERNS = {
+  en: { ...SHARED_DATE_PATTERNS, long: 'EEEE d MMMM', weekdayAndDate: 'EEE d MMM' },
+  tr: { ...SHARED_DATE_PATTERNS, long: 'd MMMM EEEE', weekdayAndDate: 'd MMM EEE' },
 };
 
 /** Formats `valueC` with one decimal place and no unit, as the keypad would type it. */
@@ -47,7 +49,7 @@ export function createFormatters({ t, language, timeZone, businessDate, calendar
       // Noon exists on every date in every device zone.
       const [year, month, day] = date.split('-').map(Number);
       const noon = new Date(year, month - 1, day, 12);
-      dateTextCache.set(key, format(noon, DATE_PATTERNS[style], { locale }));
+      dateTextCache.set(key, format(noon, DATE_PATTERNS[language][style], { locale }));
     }
     return dateTextCache.get(key);
   }

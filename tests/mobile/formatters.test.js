@@ -29,6 +29,15 @@ test.each([
   expect(getFormatters().formatTimestamp(timestamp)).toBe(expectedText);
 });
 
+test.each([
+  ['en', 'long', 'Thursday 7 January'],
+  ['en', 'weekdayAndDate', 'Thu 7 Jan'],
+  ['tr', 'long', '7 Ocak Perşembe'],
+  ['tr', 'weekdayAndDate', '7 Oca Per'],
+])('formats a date in %s in the %s style as %s', (language, style, expectedText) => {
+  expect(getFormatters(language).formatDate('2027-01-07', style)).toBe(expectedText);
+});
+
 test('formats a temperature with a decimal comma in Turkish', () => {
   expect(getFormatters('tr').formatTemperature(-19)).toBe('−19,0°C');
 });
