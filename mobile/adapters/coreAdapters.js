@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { appearance } from './appearance.js';
 import { DateTimePicker } from './dateTimePicker/DateTimePicker.jsx';
 import { getDeviceLanguages } from './deviceLanguages.js';
 import { filePicker } from './filePicker.js';
 import { fileStore } from './fileStore.js';
 import { haptics } from './haptics.js';
+import { sendXhrRequest } from './httpAdapter.js';
 import { links } from './links.js';
 import { network } from './network.js';
 import { createPrinter } from './printer.js';
@@ -16,13 +18,13 @@ import { createSplashScreen } from './splashScreen.js';
 export function createCoreAdapters() {
   return {
     storage: AsyncStorage,
-    // The global fetch refuses the `{ uri, name, type }` parts of an upload.
-    httpAdapter: 'xhr',
+    httpAdapter: sendXhrRequest,
     getRandomBytes,
     getDeviceLanguages,
     secureStore,
     network,
     links,
+    appearance,
     haptics,
     splashScreen: createSplashScreen(),
     printer: createPrinter(),

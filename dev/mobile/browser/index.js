@@ -1,3 +1,4 @@
+import { createFakeAppearance } from '../fakes/appearance.js';
 import { createFakeHaptics } from '../fakes/haptics.js';
 import { getRandomBytes } from '../fakes/randomBytes.js';
 import { createFakeSecureStore } from '../fakes/secureStore.js';
@@ -20,6 +21,7 @@ export function createBrowserAdapters() {
     secureStore: createFakeSecureStore(createIndexedDbStorage('apronlog-tokens')),
     network,
     links,
+    appearance: createFakeAppearance(),
     haptics: createFakeHaptics(),
     splashScreen: createFakeSplashScreen(),
     printer,

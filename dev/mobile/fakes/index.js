@@ -1,3 +1,4 @@
+import { createFakeAppearance } from './appearance.js';
 import { createFakeBilling } from './billing.js';
 import { createFakeFilePicker } from './filePicker.js';
 import { createFakeFileStore } from './fileStore.js';
@@ -24,6 +25,7 @@ export function createFakeAdapters() {
     secureStore: createFakeSecureStore(),
     network: createFakeNetwork(),
     links: createFakeLinks(),
+    appearance: createFakeAppearance(),
     haptics: createFakeHaptics(),
     splashScreen: createFakeSplashScreen(),
     notifier: createFakeNotifier(),

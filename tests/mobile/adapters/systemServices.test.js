@@ -3,7 +3,9 @@ import * as Haptics from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import * as SecureStore from 'expo-secure-store';
 import * as SplashScreen from 'expo-splash-screen';
+import { Appearance } from 'react-native';
 
+import { appearance } from '@/adapters/appearance';
 import { getDeviceLanguages } from '@/adapters/deviceLanguages';
 import { haptics } from '@/adapters/haptics';
 import { getRandomBytes } from '@/adapters/randomBytes';
@@ -25,6 +27,17 @@ test('takes random bytes from the native generator', () => {
   getRandomValues.mockImplementation((bytes) => bytes.fill(7));
 
   expect(getRandomBytes(3)).toEqual(Uint8Array.of(7, 7, 7));
+});
+
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('applies theme mode %s as native color scheme %s', (themeMode, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme').mockImplementation();
+
+  appearance.setThemeMode(themeMode);
+
+  expect(setColorScheme).toHaveBeenCalledWith(expectedScheme);
 });
 
 test('lists the known device languages in order of preference', () => {
