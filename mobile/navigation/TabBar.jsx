@@ -22,6 +22,8 @@ export function TabBar({ state, navigation, insets }) {
     backgroundColor: colors.surface,
     borderColor: colors.border,
     paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
   };
 
   return (

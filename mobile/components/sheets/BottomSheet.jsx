@@ -57,7 +57,9 @@ function SheetFrame({ onDismiss, children }) {
   };
 
   return (
+    // A flattened view would reattach its children when `aria-hidden` changes, which blurs an input.
     <View
+      collapsable={false}
       role="dialog"
       aria-hidden={sheetId !== topSheetId}
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
@@ -71,7 +73,7 @@ function SheetFrame({ onDismiss, children }) {
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={styles.container}
+        style={[styles.container, { paddingLeft: insets.left, paddingRight: insets.right }]}
       >
         <Animated.View style={[styles.sheet, sheetStyle]}>
           <SheetContext value={{ requestDismiss: onDismiss && requestDismiss, setHasUnsavedInput }}>
