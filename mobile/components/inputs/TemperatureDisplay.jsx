@@ -1,10 +1,11 @@
 import { parseTemperature } from '@apronlog/domain';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, Text, TextInput, View } from 'react-native';
 import { IconAction } from '@/components/buttons/IconAction';
 import { AppText } from '@/components/common/AppText';
 import { TEXT_STYLES, TOUCH_TARGET_SIZE } from '@/constants/sizes';
+import { useColors } from '@/hooks/useColors';
 
 // A typed or pasted sign replaces the minus sign that a freezer's value starts with.
 const REPLACED_SIGN = /^−\s*(?=[-+\u2010-\u2015−])/;
@@ -16,6 +17,7 @@ const REPLACED_SIGN = /^−\s*(?=[-+\u2010-\u2015−])/;
  */
 export function TemperatureDisplay({ value, onChange, onSubmit, color = 'text', isActive = true }) {
   const { t } = useTranslation();
+  const colors = useColors();
   const hasUnit = /[°℃c]/i.test(value);
   const isEmpty = parseTemperature(value).errorCode === 'empty';
   const inputRef = useRef(null);
@@ -37,16 +39,8 @@ export function TemperatureDisplay({ value, onChange, onSubmit, color = 'text', 
           maxFontSizeMultiplier={1.2}
         >
           {value}
-          {isEmpty && (
-            <AppText variant="display" color="border">
-              _
-            </AppText>
-          )}
-          {!hasUnit && (
-            <AppText variant="key" color="secondaryText" style={styles.unit}>
-              °C
-            </AppText>
-          )}
+          {isEmpty && <Text style={{ color: colors.border }}>_</Text>}
+          {!hasUnit && <Text style={[styles.unit, { color: colors.secondaryText }]}>°C</Text>}
         </AppText>
         <TextInput
           ref={inputRef}
@@ -80,8 +74,8 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     paddingLeft: TOUCH_TARGET_SIZE,
   },
-  readout: { flex: 1 },
-  unit: { lineHeight: TEXT_STYLES.display.lineHeight },
+  readout: { flex: 1, justifyContent: 'center', minHeight: TEXT_STYLES.display.lineHeight },
+  unit: { fontFamily: TEXT_STYLES.key.fontFamily, fontSize: TEXT_STYLES.key.fontSize },
   // iOS sends no touches, and so no paste menu, to a view with an opacity of 0.01 or less.
   input: {
     position: 'absolute',
