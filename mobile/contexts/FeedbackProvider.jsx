@@ -3,12 +3,13 @@ import { Keyboard } from 'react-native';
 import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
 import { MessageSnackbar } from '@/components/feedback/MessageSnackbar';
 import { Layer } from '@/components/layout/Layer';
-import { FeedbackContext } from '@/contexts/FeedbackContext';
+import { ErrorRevealCountContext, FeedbackContext } from '@/contexts/FeedbackContext';
 
 /** Renders one snackbar and one confirmation dialog above `children`. See `useFeedback`. */
 export function FeedbackProvider({ children }) {
   const [message, setMessage] = useState(null);
   const [confirmation, setConfirmation] = useState(null);
+  const [errorRevealCount, setErrorRevealCount] = useState(0);
 
   const feedback = useMemo(
     () => ({
@@ -17,6 +18,9 @@ export function FeedbackProvider({ children }) {
       },
       hideMessage() {
         setMessage(null);
+      },
+      revealErrors() {
+        setErrorRevealCount((count) => count + 1);
       },
       requestConfirmation(options) {
         Keyboard.dismiss();
@@ -38,7 +42,9 @@ export function FeedbackProvider({ children }) {
 
   return (
     <FeedbackContext value={feedback}>
-      <Layer isCovered={Boolean(confirmation)}>{children}</Layer>
+      <Layer isCovered={Boolean(confirmation)}>
+        <ErrorRevealCountContext value={errorRevealCount}>{children}</ErrorRevealCountContext>
+      </Layer>
       {message && (
         <MessageSnackbar
           key={message.key}

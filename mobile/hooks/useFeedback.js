@@ -7,6 +7,7 @@ import { getErrorMessage } from '@/i18n/errorMessages';
  * - `showMessage(text, action?)` shows a snackbar, where `action` is `{ label, onPress }`.
  * - `hideMessage()` removes it.
  * - `showError(error)` shows the translation of `error.code`.
+ * - `revealErrors()` scrolls to the first field that shows an error.
  * - `requestConfirmation({ title, message, confirmLabel, cancelLabel?, isDestructive? })` resolves
  *   to true when the user confirms. `prefersCancel` makes Cancel the main button.
  */

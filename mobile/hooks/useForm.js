@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { isWithinDoubleTap } from '@/hooks/useDoubleTapGuard';
+import { useFeedback } from '@/hooks/useFeedback';
 
 export function trimValues(values) {
   return Object.fromEntries(
@@ -28,6 +29,7 @@ export function useForm({
   onSubmit,
   confirmsDiscard = true,
 }) {
+  const { revealErrors } = useFeedback();
   const [values, setValues] = useState(initialValues);
   const [savedValues, setSavedValues] = useState(values);
   const [areErrorsVisible, setAreErrorsVisible] = useState(false);
@@ -42,6 +44,7 @@ export function useForm({
     Keyboard.dismiss();
     const hasErrors = Object.values(getErrors(values)).some(Boolean);
     setAreErrorsVisible(hasErrors);
+    if (hasErrors) revealErrors();
     // A save can finish between the two taps of a double tap.
     const previous = submissionRef.current;
     const isRepeat = previous?.values === values && isWithinDoubleTap(previous.startedAtMs);

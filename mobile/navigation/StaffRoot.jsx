@@ -27,7 +27,12 @@ export function StaffRoot() {
   }
 
   return (
-    <View style={styles.root} onStartShouldSetResponderCapture={captureTouch}>
+    // TalkBack and Switch Access activate a control with a click, and send no touch.
+    <View
+      style={styles.root}
+      onStartShouldSetResponderCapture={captureTouch}
+      onClickCapture={lockStore.recordActivity}
+    >
       <Layer isCovered={isLocked}>
         {hasActiveStaff && (
           <TranslationProvider language={language}>

@@ -1,12 +1,14 @@
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { CONTROL_HEIGHT, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/constants/sizes';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 
 const BASE_DURATION_MS = 2500;
 const ACTION_DURATION_MS = 3500;
 const DURATION_PER_CHARACTER_MS = 50;
 
 export function MessageSnackbar({ text, action, onDismiss }) {
+  useVoiceOverAnnouncement(text);
   const durationMs =
     BASE_DURATION_MS + text.length * DURATION_PER_CHARACTER_MS + (action ? ACTION_DURATION_MS : 0);
   return (

@@ -3,19 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { SPACING } from '@/constants/sizes';
+import { ErrorRevealCountContext } from '@/contexts/FeedbackContext';
 import { RevealViewContext } from '@/contexts/LayoutContexts';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import { getValidationMessage } from '@/i18n/errorMessages';
 
 /** Wraps an input with its `label`, and its `error` or `hint`. It keeps itself in sight. */
 export function FieldFrame({ label, hint, error, isFocused = false, style, children }) {
   const { t } = useTranslation();
   const revealView = useContext(RevealViewContext);
+  const errorRevealCount = useContext(ErrorRevealCountContext);
   const viewRef = useRef(null);
   const hasError = Boolean(error);
+  const errorMessage = hasError ? getValidationMessage(t, error) : null;
+
+  useVoiceOverAnnouncement(errorMessage);
 
   useEffect(() => {
     if (hasError) revealView?.(viewRef.current);
-  }, [hasError, revealView]);
+  }, [hasError, errorRevealCount, revealView]);
 
   useEffect(() => {
     if (!isFocused) return undefined;
@@ -31,7 +37,7 @@ export function FieldFrame({ label, hint, error, isFocused = false, style, child
       {children}
       {hasError && (
         <AppText role="alert" aria-live="polite" variant="caption" color="error">
-          {getValidationMessage(t, error)}
+          {errorMessage}
         </AppText>
       )}
       {!hasError && Boolean(hint) && (

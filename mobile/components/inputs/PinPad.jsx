@@ -5,11 +5,14 @@ import { AppText } from '@/components/common/AppText';
 import { Keypad } from '@/components/inputs/Keypad';
 import { RADIUS, SPACING, TEXT_STYLES } from '@/constants/sizes';
 import { useColors } from '@/hooks/useColors';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 
 /** Dots, a translated `error` and a keypad for a PIN. `value` is the digits typed so far. */
 export function PinPad({ value, onChange, error, isDisabled }) {
   const { t } = useTranslation();
   const { primary } = useColors();
+  // While `isDisabled`, `error` is a countdown, which must not be spoken every second.
+  useVoiceOverAnnouncement(isDisabled ? null : error);
 
   function handleKeyPress(key) {
     if (key === 'delete') onChange(value.slice(0, -1));
@@ -34,7 +37,13 @@ export function PinPad({ value, onChange, error, isDisabled }) {
           />
         ))}
       </View>
-      <AppText aria-live="polite" variant="label" color="error" align="center" style={styles.error}>
+      <AppText
+        aria-live={isDisabled ? undefined : 'polite'}
+        variant="label"
+        color="error"
+        align="center"
+        style={styles.error}
+      >
         {error}
       </AppText>
       <Keypad
