@@ -11,7 +11,7 @@ export const TEMPERATURE_LIMITS = {
 export const EQUIPMENT_KINDS = Object.keys(TEMPERATURE_LIMITS);
 
 const MINUS_SIGNS = /[\u2010-\u2015\u2212]/g;
-const FORMAT_CHARACTERS = /[\u200B-\u200F\u202A-\u202E\u2060]/g;
+const FORMAT_CHARACTERS = /[\u200B-\u200F\u202A-\u202E\u2060-\u2069]/g;
 const CELSIUS_SUFFIX = /(℃|[°º˚] ?c?|c)$/i;
 const DECIMAL_NUMBER = /^([+-]?) *(\d*)(?:[.,](\d*))?$/;
 
@@ -20,16 +20,18 @@ export function isTemperatureInRange(kind, valueC) {
   return direction === 'below' ? valueC < limitC : valueC > limitC;
 }
 
+/** Returns typed or pasted `text` with ASCII minus signs and spaces, and no invisible characters. */
+function normalizeTemperatureText(text) {
+  return text.replace(FORMAT_CHARACTERS, '').replace(MINUS_SIGNS, '-').replace(/\s+/g, ' ').trim();
+}
+
 /**
  * Parses typed or pasted `text` without rounding. Returns `{ valueC }`, or `{ errorCode }` with
  * 'empty', 'not_a_number', 'too_many_decimals' or 'out_of_bounds'.
  */
 export function parseTemperature(text) {
-  const numberText = String(text ?? '')
-    .replace(FORMAT_CHARACTERS, '')
-    .trim()
+  const numberText = normalizeTemperatureText(String(text ?? ''))
     .replace(CELSIUS_SUFFIX, '')
-    .replace(MINUS_SIGNS, '-')
     .trim();
 
   const match = DECIMAL_NUMBER.exec(numberText);
