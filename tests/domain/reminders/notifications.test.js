@@ -13,12 +13,15 @@ import {
 
 const NOW = getJanuaryTime(4, '08:00');
 
-function listAll({ recordSet }, { now = NOW, entitlement = { plan: 'pro' } } = {}) {
+function listKitchenNotifications(
+  { recordSet },
+  { now = NOW, entitlement = { plan: 'pro' } } = {},
+) {
   return listNotifications(recordSet, { now, entitlement });
 }
 
 function listFireTimes(kitchen, expectedType, options) {
-  return listAll(kitchen, options)
+  return listKitchenNotifications(kitchen, options)
     .filter(({ type }) => type === expectedType)
     .map(({ fireAt }) => fireAt);
 }
@@ -45,11 +48,11 @@ function createKitchenWithWaitingFlag() {
 
 describe('listNotifications', () => {
   it('lists at most 60', () => {
-    assert.equal(listAll(createTestKitchen({ preset: 'takeaway' })).length, 60);
+    assert.equal(listKitchenNotifications(createTestKitchen({ preset: 'takeaway' })).length, 60);
   });
 
   it('lists the soonest first', () => {
-    const fireTimes = listAll(createTestKitchen({ preset: 'takeaway' })).map(
+    const fireTimes = listKitchenNotifications(createTestKitchen({ preset: 'takeaway' })).map(
       ({ fireAt }) => fireAt,
     );
 
@@ -57,7 +60,10 @@ describe('listNotifications', () => {
   });
 
   it('lists nothing for a kitchen with no open day', () => {
-    assert.deepEqual(listAll(createScheduledKitchen({ openWeekdays: [] }).kitchen), []);
+    assert.deepEqual(
+      listKitchenNotifications(createScheduledKitchen({ openWeekdays: [] }).kitchen),
+      [],
+    );
   });
 
   it('skips a date that is marked as closed', () => {
@@ -79,7 +85,10 @@ describe('listNotifications', () => {
   it('lists only re-checks on an expired plan', () => {
     const { kitchen, now } = createKitchenWithWaitingFlag();
 
-    const notifications = listAll(kitchen, { now, entitlement: { plan: 'expired' } });
+    const notifications = listKitchenNotifications(kitchen, {
+      now,
+      entitlement: { plan: 'expired' },
+    });
 
     assert.deepEqual(
       notifications.map(({ type }) => type),
@@ -143,7 +152,7 @@ describe('temperature notifications', () => {
     kitchen.addEquipment({ kind: 'hot_hold' });
     kitchen.addReading(fridge, 3, { now: NOW });
 
-    assert.equal(listAll(kitchen)[0].count, 2);
+    assert.equal(listKitchenNotifications(kitchen)[0].count, 2);
   });
 
   it('omits a check that is done', () => {
@@ -164,7 +173,7 @@ describe('temperature notifications', () => {
     const { kitchen } = createScheduledKitchen({ checkTimes: [] });
     addCheckTime(kitchen, { timeOfDay: '12:00', equipmentKinds: ['hot_hold'] });
 
-    assert.deepEqual(listAll(kitchen), []);
+    assert.deepEqual(listKitchenNotifications(kitchen), []);
   });
 });
 
