@@ -122,6 +122,11 @@ export function isFlagOpen({ state }) {
   return state === 'needs_action' || state === 'awaiting_recheck';
 }
 
+/** Returns the first of `openFlags` that needs an action, else the first, or undefined. */
+export function findUrgentFlag(openFlags) {
+  return openFlags.find(({ state }) => state === 'needs_action') ?? openFlags[0];
+}
+
 /** Lists the flags of `businessDate` in every state, oldest first. */
 export function getDayFlags(recordSet, businessDate, now) {
   return ['temperatureReadings', 'logEntries']

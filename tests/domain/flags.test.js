@@ -1,6 +1,12 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { getCoolingInProgress, getFlag, getKitchen, getOpenFlags } from '@apronlog/domain';
+import {
+  findUrgentFlag,
+  getCoolingInProgress,
+  getFlag,
+  getKitchen,
+  getOpenFlags,
+} from '@apronlog/domain';
 import { createTestKitchen } from '../support/testKitchen.js';
 import {
   addDelivery,
@@ -16,6 +22,19 @@ const NOW = getJanuaryTime(6, '12:00');
 function getState(kitchen, record, now = NOW) {
   return getFlag(kitchen.recordSet, kitchen.reloadRecord(record), now)?.state ?? 'unflagged';
 }
+
+describe('findUrgentFlag', () => {
+  for (const [states, expectedIndex] of [
+    [['awaiting_recheck', 'needs_action', 'needs_action'], 1],
+    [['awaiting_recheck', 'awaiting_recheck'], 0],
+  ]) {
+    it(`returns index ${expectedIndex} of ${states.join(', ')}`, () => {
+      const flags = states.map((state) => ({ state }));
+
+      assert.equal(findUrgentFlag(flags), flags[expectedIndex]);
+    });
+  }
+});
 
 describe('temperature flags', () => {
   it('does not flag an in-range reading', () => {

@@ -1,4 +1,4 @@
-import { getRecordReference } from '@apronlog/domain';
+import { findUrgentFlag, getRecordReference } from '@apronlog/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Notice } from '@/components/common/Notice';
@@ -13,7 +13,7 @@ export function OpenFlagsNotice() {
   const context = useDescriptionContext();
   const flags = useOpenFlags();
   const [sheetReference, setSheetReference] = useState(null);
-  const urgentFlag = flags.find(({ state }) => state === 'needs_action') ?? flags[0];
+  const urgentFlag = findUrgentFlag(flags);
 
   function handlePress() {
     const reference = getRecordReference(urgentFlag.record);

@@ -4,3 +4,8 @@ export const FLAG_STATE_STYLES = {
   resolved: { tone: 'success', icon: 'check' },
   withdrawn: { tone: 'neutral', icon: 'undo-variant' },
 };
+
+/** Returns the `StatusBadge` props of a flag's `state`. */
+export function getFlagBadge(t, { state }) {
+  return { ...FLAG_STATE_STYLES[state], label: t(`flags.states.${state}`) };
+}

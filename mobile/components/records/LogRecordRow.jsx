@@ -1,7 +1,9 @@
-import { getKitchen, getLocalDateTime } from '@apronlog/domain';
+import { getFlag, getKitchen, getLocalDateTime } from '@apronlog/domain';
+import { getFlagBadge } from '@/components/flags/flagStates';
 import { useDescriptionContext } from '@/components/records/useDescriptionContext';
 import { useOpenRecord } from '@/components/records/useOpenRecord';
 import { RecordRow } from '@/components/rows/RecordRow';
+import { useNow } from '@/hooks/store/useClock';
 import {
   describeRecord,
   getRecordContent,
@@ -16,6 +18,7 @@ export function LogRecordRow({ record, showsDate = false, onPress }) {
   const context = useDescriptionContext();
   const { formatTime, formatTimestamp } = context.formatters;
   const { title, summary, icon, tone } = describeRecord(getRecordContent(record), context);
+  const flag = getFlag(context.recordSet, record, useNow());
   const { timestamp, originalVersion } = record.meta;
   // A correction or a late entry is listed under a day on which it was not made.
   const { date } = getLocalDateTime(timestamp, getKitchen(context.recordSet).timeZone);
@@ -24,11 +27,11 @@ export function LogRecordRow({ record, showsDate = false, onPress }) {
   return (
     <RecordRow
       icon={icon}
-      tone={tone}
+      tone={flag?.state === 'needs_action' ? 'error' : tone}
       title={title}
       time={showsDate || isFromOtherDate ? formatTimestamp(timestamp) : formatTime(timestamp)}
       description={joinParts(summary, getStaffName(originalVersion.staffId, context))}
-      badges={listRecordMarkers(record, context)}
+      badges={[flag && getFlagBadge(context.t, flag), ...listRecordMarkers(record, context)]}
       isVoided={record.voided}
       onPress={onPress === undefined ? () => openRecord(record) : onPress}
     />

@@ -1,4 +1,4 @@
-import { getRecordReference, isFlagOpen } from '@apronlog/domain';
+import { isFlagOpen } from '@apronlog/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -15,6 +15,7 @@ import { FlagTimeline } from '@/components/flags/FlagTimeline';
 import { useFlag } from '@/components/flags/useFlags';
 import { Screen } from '@/components/layout/Screen';
 import { useDescriptionContext } from '@/components/records/useDescriptionContext';
+import { useOpenRecord } from '@/components/records/useOpenRecord';
 import { useLoadedPeriod } from '@/hooks/store/useLoadedPeriod';
 import { describeFlag } from '@/i18n/flagDescriptions';
 
@@ -55,6 +56,7 @@ export function FlagDetailScreen({ navigation, route }) {
   const { businessDate } = reference;
   const loader = useLoadedPeriod({ fromDate: businessDate, toDate: businessDate });
   const flag = useFlag(reference);
+  const openRecord = useOpenRecord('RecordDetail');
   const [sheetType, setSheetType] = useState(null);
 
   const listAction = {
@@ -62,10 +64,6 @@ export function FlagDetailScreen({ navigation, route }) {
     label: t('flags.showAll'),
     onPress: () => navigation.navigate('Flags', undefined, { pop: true }),
   };
-
-  function openRecord(record) {
-    navigation.push('RecordDetail', getRecordReference(record));
-  }
 
   return (
     <Screen

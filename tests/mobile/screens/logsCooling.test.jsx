@@ -129,6 +129,22 @@ describe('notices', () => {
   });
 });
 
+describe('list', () => {
+  test('marks an overdue cooling as needing action', async () => {
+    await openLog('Cooling', createKitchenWithCooling('09:00'));
+
+    expect(screen.getByText('Needs action')).toBeOnTheScreen();
+  });
+
+  test('shows no flag state on a cooling within its time limit', async () => {
+    await openLog('Cooling', createKitchenWithCooling('10:00'));
+
+    expect(screen.getByRole('button', { name: /not finished/ })).not.toHaveTextContent(
+      /Needs action/,
+    );
+  });
+});
+
 describe('finishing', () => {
   async function fillFinishForm(keys, options = createKitchenWithCooling('10:00')) {
     const app = await openOtherLogs(options);

@@ -7,7 +7,12 @@ import {
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Path, Rect } from 'react-native-svg';
 import { LIGHT_COLORS } from '@/constants/colors';
-import { createMonitoredKitchen, openTemperatures, saveReading } from '../support/temperatures.js';
+import {
+  createMonitoredKitchen,
+  openTemperatures,
+  pressButtonAfterDelay,
+  saveReading,
+} from '../support/temperatures.js';
 import { pressButton, pressRole } from '../support/userActions.js';
 
 const YESTERDAY = { now: '2027-01-06T10:05:00.000Z' };
@@ -151,6 +156,20 @@ test('opens a record from the history', async () => {
   await pressButton(/3\.0°C/);
 
   expect(screen.getByText('Typed in')).toBeOnTheScreen();
+});
+
+test.each([
+  { target: 'a record', name: /3\.0°C/, closeLabel: 'Back' },
+  { target: 'the keypad', name: 'Add reading', closeLabel: 'Close' },
+])('opens $target once on a double tap', async ({ name, closeLabel }) => {
+  await openFridgeDetail([3]);
+  const button = screen.getByRole('button', { name });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await pressButtonAfterDelay(closeLabel);
+
+  expect(screen.getByRole('tab', { name: '7 days' })).toBeOnTheScreen();
 });
 
 test('suggests an engineer after three failures', async () => {

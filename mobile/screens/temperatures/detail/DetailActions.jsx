@@ -25,7 +25,7 @@ export function DetailActions({ equipment }) {
         <ActionButton
           variant={flag ? 'outlined' : 'filled'}
           label={t('temperatures.addReading')}
-          onPress={() => navigation.push('TemperaturePass', { equipmentId: equipment.id })}
+          onPress={() => navigation.navigate('TemperaturePass', { equipmentId: equipment.id })}
           style={styles.button}
         />
       )}

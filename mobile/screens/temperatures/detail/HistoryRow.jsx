@@ -1,12 +1,12 @@
-import { getBusinessDate, getRecordReference } from '@apronlog/domain';
-import { useNavigation } from '@react-navigation/native';
+import { getBusinessDate } from '@apronlog/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { SectionHeading } from '@/components/common/SectionHeading';
-import { FLAG_STATE_STYLES } from '@/components/flags/flagStates';
+import { getFlagBadge } from '@/components/flags/flagStates';
 import { useDescriptionContext } from '@/components/records/useDescriptionContext';
+import { useOpenRecord } from '@/components/records/useOpenRecord';
 import { RecordRow } from '@/components/rows/RecordRow';
 import { RADIUS, SPACING } from '@/constants/sizes';
 import { useKitchen } from '@/hooks/store/useRecords';
@@ -44,12 +44,11 @@ function getShortTitle({ type, record }, { t, formatters }) {
 }
 
 function RecordEntryRow({ entry, time }) {
-  const navigation = useNavigation();
+  const openRecord = useOpenRecord('RecordDetail');
   const context = useDescriptionContext();
   const { type, record, flag } = entry;
   const { typeName, summary, icon, tone } = describeRecord(getRecordContent(record), context);
-  const flagBadge = type === 'reading' &&
-    flag && { ...FLAG_STATE_STYLES[flag.state], label: context.t(`flags.states.${flag.state}`) };
+  const flagBadge = type === 'reading' && flag && getFlagBadge(context.t, flag);
 
   return (
     <RecordRow
@@ -60,7 +59,7 @@ function RecordEntryRow({ entry, time }) {
       description={joinParts(summary, getStaffName(record.staffId, context))}
       badges={[flagBadge, ...listRecordMarkers(record, context)]}
       isVoided={record.voided}
-      onPress={() => navigation.push('RecordDetail', getRecordReference(record))}
+      onPress={() => openRecord(record)}
     />
   );
 }
