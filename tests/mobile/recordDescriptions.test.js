@@ -122,6 +122,20 @@ describe('describeRecord', () => {
     expect(summary).toBe('Not hot enough');
   });
 
+  test.each([
+    { description: 'Tap\nleaks', title: 'Tap leaks', summary: 'Fixed' },
+    {
+      description: 'x'.repeat(101),
+      title: 'Problem or change',
+      summary: `${'x'.repeat(101)} · Fixed`,
+    },
+  ])('titles a note of $description.length characters $title', ({ description, ...expected }) => {
+    const payload = { type: 'note', details: { description, action: 'Fixed' } };
+    const context = createContext(createTestKitchen().recordSet);
+
+    expect(describeRecord({ table: 'diaryEntries', payload }, context)).toMatchObject(expected);
+  });
+
   test('lists the allergens of every version of a conflicting dish', () => {
     const kitchen = createTestKitchen();
     const original = kitchen.createRecord('dishes', { name: 'Soup', allergens: [] });

@@ -1,9 +1,12 @@
-import { getProbeCheckVerdict } from '@apronlog/domain';
+import { getProbeCheckVerdict, TEXT_LIMITS } from '@apronlog/domain';
 import { formatCode, formatOptionalTemperature, getItemName, joinParts } from './values.js';
 
 function describeNote({ details }) {
+  // Titles are never truncated, so a long `description` goes in the summary, under the type's name.
+  const fitsTitle = details.description.length <= TEXT_LIMITS.name;
   return {
-    summary: joinParts(details.description, details.action),
+    title: fitsTitle ? joinParts(details.description) : undefined,
+    summary: joinParts(!fitsTitle && details.description, details.action),
     icon: 'note-text-outline',
     tone: 'orange',
     values: { problem: details.description, action: details.action },

@@ -112,7 +112,7 @@ test('adds a Prove it record', async () => {
   await pressRole('radio', 'Reheating');
   await typeText('Food', 'Lentil soup');
   await typeText('How did you prove it?', 'Probed the centre');
-  await enterTemperature(/^Temperature/, '82');
+  await enterTemperature(/^Core temperature/, '82');
 
   await pressButton('Save');
 

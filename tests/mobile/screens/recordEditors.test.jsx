@@ -126,7 +126,7 @@ test('asks for an action on the cooling entry when its changed end fails', async
 
 test('keeps the unknown details of a changed diary note', async () => {
   const details = { description: 'Tap leaks', severity: 2 };
-  const { getServerPayloads } = await openDiaryForm('Problem or change', { type: 'note', details });
+  const { getServerPayloads } = await openDiaryForm('Tap leaks', { type: 'note', details });
   await typeText('What did you do? (optional)', 'Called a plumber');
 
   await pressButton('Save');

@@ -98,7 +98,7 @@ function ProveItFields({ form }) {
         {...form.getFieldProps('description')}
       />
       <TemperatureField
-        label={t('records.editors.optionalTemperature')}
+        label={t('records.editors.coreTemperature')}
         isOptional
         {...form.getFieldProps('temperature')}
       />
