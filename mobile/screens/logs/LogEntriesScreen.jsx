@@ -9,7 +9,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/buttons/ActionButton';
 import { EmptyListPlaceholder } from '@/components/common/EmptyListPlaceholder';
-import { Notice } from '@/components/common/Notice';
+import { ReadOnlyNotice } from '@/components/common/ReadOnlyNotice';
 import { SectionHeading } from '@/components/common/SectionHeading';
 import { ItemList } from '@/components/layout/ItemList';
 import { Screen } from '@/components/layout/Screen';
@@ -55,8 +55,7 @@ export function LogEntriesScreen({ navigation, route }) {
   };
 
   function renderHeader() {
-    if (!canWrite)
-      return <Notice tone="warning" icon="lock-outline" message={t('logs.readOnly')} />;
+    if (!canWrite) return <ReadOnlyNotice />;
     return type === 'cooling' ? <CoolingLimitRow /> : null;
   }
 

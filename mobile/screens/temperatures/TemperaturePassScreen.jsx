@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyListPlaceholder } from '@/components/common/EmptyListPlaceholder';
+import { ReadOnlyNotice } from '@/components/common/ReadOnlyNotice';
 import { Screen } from '@/components/layout/Screen';
-import { PlanNotice } from '@/components/plans/PlanNotice';
 import { usePlan } from '@/hooks/store/usePlan';
 import { useRecord } from '@/hooks/store/useRecords';
 import { useFeedback } from '@/hooks/useFeedback';
@@ -29,7 +29,7 @@ export function TemperaturePassScreen({ navigation, route: { params = {} } }) {
   if (!features.canWrite) {
     return (
       <Screen title={t('common.tabs.temperatures')}>
-        <PlanNotice />
+        <ReadOnlyNotice />
       </Screen>
     );
   }

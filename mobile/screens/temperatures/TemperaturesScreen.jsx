@@ -2,11 +2,11 @@ import { getEquipmentStatuses, isCheckPending } from '@apronlog/domain';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/buttons/ActionButton';
 import { EmptyListPlaceholder } from '@/components/common/EmptyListPlaceholder';
+import { ReadOnlyNotice } from '@/components/common/ReadOnlyNotice';
 import { useOpenFlags } from '@/components/flags/useFlags';
 import { ClosedDayNotice } from '@/components/kitchen/ClosedDayNotice';
 import { Screen } from '@/components/layout/Screen';
 import { SyncRefreshControl } from '@/components/layout/SyncRefreshControl';
-import { PlanNotice } from '@/components/plans/PlanNotice';
 import { NavigationRow } from '@/components/rows/NavigationRow';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { useNow } from '@/hooks/store/useClock';
@@ -44,8 +44,8 @@ export function TemperaturesScreen({ navigation }) {
       refreshControl={<SyncRefreshControl />}
       footer={canWrite && hasEquipment && passButton}
     >
-      {!canWrite && <PlanNotice />}
-      <ClosedDayNotice />
+      <ReadOnlyNotice />
+      {hasEquipment && <ClosedDayNotice />}
       <DayProgress />
       {statuses.map((status) => (
         <EquipmentCard

@@ -122,7 +122,7 @@ test.each([
 test('types a decimal comma in Turkish', async () => {
   const { kitchen } = createMonitoredKitchen({ locale: 'tr' });
   const { getServerPayloads } = await openTemperatures({ kitchen });
-  await pressButton('Kontrollere başla');
+  await pressButton('Ölçümlere başla');
 
   await pressKeys('3,5');
   await pressButton('Kaydet ve devam et');

@@ -146,6 +146,18 @@ test('shows staff no configuration links', async () => {
   expect(screen.queryByRole('button', { name: /^(Equipment|Check times)$/ })).toBeNull();
 });
 
+test('explains that an expired plan is read-only', async () => {
+  await openTemperatures({ plan: 'expired' });
+
+  expect(screen.getByText(/^Records are read-only/)).toBeOnTheScreen();
+});
+
+test('omits the closed day notice while there is no equipment', async () => {
+  await openTemperatures({ kitchen: createTestKitchen({ type: 'food_truck', openWeekdays: [] }) });
+
+  expect(screen.queryByRole('button', { name: 'Trading today' })).toBeNull();
+});
+
 test('offers no reading on an expired plan', async () => {
   await openTemperatures({ plan: 'expired' });
 

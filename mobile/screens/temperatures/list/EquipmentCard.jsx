@@ -48,15 +48,17 @@ export function EquipmentCard({ equipmentStatus, openFlag }) {
           <IconTile icon={EQUIPMENT_ICONS[equipment.kind]} tone={openFlag ? 'error' : 'primary'} />
           <View style={styles.text}>
             <AppText variant="subtitle">{name}</AppText>
-            <AppText variant="caption" color="secondaryText">
-              {caption}
-            </AppText>
+            <View style={styles.lastReading}>
+              <AppText variant="caption" color="secondaryText" style={styles.text}>
+                {caption}
+              </AppText>
+              {lastReading && !isNotInUse && (
+                <AppText variant="title" color={lastReading.inRange ? 'text' : 'error'}>
+                  {formatters.formatTemperature(lastReading.valueC)}
+                </AppText>
+              )}
+            </View>
           </View>
-          {lastReading && !isNotInUse && (
-            <AppText variant="title" color={lastReading.inRange ? 'text' : 'error'}>
-              {formatters.formatTemperature(lastReading.valueC)}
-            </AppText>
-          )}
         </View>
         {badges.length > 0 && (
           <View style={styles.badges}>
@@ -84,6 +86,7 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: SPACING.sm, padding: SPACING.sm + 2 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm + 2 },
   text: { flex: 1 },
+  lastReading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   addButton: {
     width: TOUCH_TARGET_SIZE,
