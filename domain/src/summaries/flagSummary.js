@@ -1,5 +1,4 @@
 import { getOpenFlags, getPeriodFlags, isFlagOpen } from '../flags.js';
-import { filterDays } from '../records/recordSet.js';
 
 /**
  * Lists and counts the period's flags by state, oldest first. `earlierOpenFlags` are the open flags
@@ -10,8 +9,9 @@ export function getFlagSummary(recordSet, { fromDate, toDate, now }) {
   const openFlags = flags.filter(isFlagOpen);
   const resolvedFlags = flags.filter(({ state }) => state === 'resolved');
   const withdrawnFlags = flags.filter(({ state }) => state === 'withdrawn');
-  const earlierRecordSet = filterDays(recordSet, (date) => date < fromDate);
-  const earlierOpenFlags = getOpenFlags(earlierRecordSet, now);
+  const earlierOpenFlags = getOpenFlags(recordSet, now).filter(
+    (flag) => flag.businessDate < fromDate,
+  );
   return {
     flags,
     openFlags,

@@ -30,4 +30,14 @@ describe('getFlagSummary', () => {
       [earlierReading.id],
     ]);
   });
+
+  it('lists an earlier flag whose re-check reading in the period was voided', () => {
+    const { kitchen, fridge } = createKitchenWithReading(3);
+    const earlierReading = kitchen.addReading(fridge, 9, { now: getJanuaryTime(3, '09:00') });
+    const recheckReading = kitchen.addReading(fridge, 3, { now: getJanuaryTime(4, '09:00') });
+    kitchen.addAction(earlierReading, { recheckValueC: 3, recheckReadingId: recheckReading.id });
+    kitchen.updateRecord(recheckReading, { voided: true });
+    const { earlierOpenFlags } = getFlagSummary(kitchen.recordSet, PERIOD);
+    assert.deepEqual(getIds(earlierOpenFlags), [earlierReading.id]);
+  });
 });
