@@ -61,6 +61,13 @@ export function getPeriodRecords(recordSet, table, { fromDate, toDate }) {
   return listDates(fromDate, toDate).flatMap((date) => getDayRecords(recordSet, table, date));
 }
 
+/** Returns the period's records of all `tables`, day by day, voided ones included. */
+export function getAllPeriodRecords(recordSet, tables, { fromDate, toDate }) {
+  return listDates(fromDate, toDate).flatMap((date) =>
+    tables.flatMap((table) => getAllDayRecords(recordSet, table, date)),
+  );
+}
+
 /** Returns the serializable `{ table, recordId, businessDate }` that `findRecord` takes. */
 export function getRecordReference(record) {
   return { table: record.meta.table, recordId: record.id, businessDate: record.businessDate };

@@ -1,4 +1,4 @@
-import { getCleaningTimelines } from '@apronlog/domain';
+import { getAllPeriodRecords, getCleaningTimelines } from '@apronlog/domain';
 import { buildInitialsKey, formatItemName, splitEvenly } from './grids.js';
 import { buildFigureColumns } from './recordTables.js';
 import {
@@ -6,7 +6,6 @@ import {
   formatDateRange,
   formatOptionalPercentage,
   formatShortStamp,
-  listAllRecords,
 } from './recordText.js';
 
 const MAX_DATE_COLUMN_COUNT = 12;
@@ -101,7 +100,8 @@ function buildGrids(context) {
 }
 
 export function buildCleaningTables(context) {
-  const completions = listAllRecords(['cleaningCompletions'], context);
+  const { recordSet, period } = context;
+  const completions = getAllPeriodRecords(recordSet, ['cleaningCompletions'], period);
   return [
     buildScheduleTable(context),
     buildOutcomeTable(context),

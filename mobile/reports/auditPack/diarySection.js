@@ -1,6 +1,7 @@
 import {
   addDays,
   getAllDayRecords,
+  getAllPeriodRecords,
   getBusinessDate,
   getDiaryDayStatus,
   getKitchen,
@@ -12,7 +13,7 @@ import {
 import { getRecordContent, getStaffName, listRecordFields } from '../../i18n/records/index.js';
 import { describeRepeatedProblem, describeReviewSignature } from '../../i18n/reviewDescriptions.js';
 import { buildTablesByType } from './recordTables.js';
-import { buildFootnoteTable, getFootnoteMark, listAllRecords } from './recordText.js';
+import { buildFootnoteTable, getFootnoteMark } from './recordText.js';
 
 const FIELD_WEIGHTS_BY_TYPE = {
   note: { problem: 39, action: 39 },
@@ -97,7 +98,8 @@ function buildReviewTable(review, context) {
 }
 
 export function buildDiaryTables(context) {
-  const entries = listAllRecords(['diaryEntries'], context);
+  const { recordSet, period } = context;
+  const entries = getAllPeriodRecords(recordSet, ['diaryEntries'], period);
   const reviews = listPeriodReviews(context);
   return [
     buildSignatureCalendar(context),

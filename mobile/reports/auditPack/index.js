@@ -33,16 +33,18 @@ const TABLE_BUILDERS = {
 
 export const AUDIT_PACK_SECTIONS = Object.keys(TABLE_BUILDERS);
 
-/** Adds `summary`, `staffInitials`, `setupDate`, and the period's `dates` from Setup to today. */
+/** Adds `period`, `summary`, `staffInitials`, `setupDate`, and the `dates` from Setup to today. */
 function createPackContext(source, { fromDate, toDate }) {
   const context = createReportContext(source);
   const { recordSet, formatters, now, businessDate } = context;
   const setupDate = getKitchenStartDate(recordSet);
+  const period = { fromDate, toDate, now };
   return {
     ...context,
+    period,
     setupDate,
     dates: listDates(fromDate, toDate).filter((date) => date >= setupDate && date <= businessDate),
-    summary: getInspectionSummary(recordSet, { fromDate, toDate, now }),
+    summary: getInspectionSummary(recordSet, period),
     staffInitials: getStaffInitials(getAllRecords(recordSet, 'staff'), formatters.language),
   };
 }

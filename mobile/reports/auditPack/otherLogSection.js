@@ -1,12 +1,7 @@
-import { getCoolingCompletion } from '@apronlog/domain';
+import { getAllPeriodRecords, getCoolingCompletion } from '@apronlog/domain';
 import { describeRecord, getRecordContent } from '../../i18n/records/index.js';
 import { buildTablesByType, getFieldValues } from './recordTables.js';
-import {
-  buildFootnoteTable,
-  formatAuthorship,
-  getFootnoteMark,
-  listAllRecords,
-} from './recordText.js';
+import { buildFootnoteTable, formatAuthorship, getFootnoteMark } from './recordText.js';
 
 const FIELD_WEIGHTS_BY_TYPE = {
   delivery: { supplier: 21, goods: 26, storageType: 11, temperature: 13.5, result: 11 },
@@ -30,10 +25,14 @@ function getEntryValues(entry, context) {
 }
 
 export function buildOtherLogTables(context) {
-  const entries = listAllRecords(['logEntries'], context);
+  const { recordSet, period } = context;
+  const entries = getAllPeriodRecords(recordSet, ['logEntries'], period);
   const options = { weightsByType: FIELD_WEIGHTS_BY_TYPE, getValues: getEntryValues };
   return [
     ...buildTablesByType(entries, options, context),
-    buildFootnoteTable([...entries, ...listAllRecords(['coolingCompletions'], context)], context),
+    buildFootnoteTable(
+      [...entries, ...getAllPeriodRecords(recordSet, ['coolingCompletions'], period)],
+      context,
+    ),
   ];
 }

@@ -1,6 +1,6 @@
 // Each function takes the audit pack's context: see `createPackContext`.
 
-import { compareValues, getAllDayRecords } from '@apronlog/domain';
+import { compareValues } from '@apronlog/domain';
 import {
   describeRecord,
   getRecordContent,
@@ -52,13 +52,6 @@ export function formatShortStamp(record, context) {
   const initials = context.staffInitials.get(record.staffId) ?? '?';
   const time = context.formatters.formatTime(record.meta.timestamp);
   return `${time} ${initials}${getFootnoteMark(record, context)}`;
-}
-
-/** Lists the period's records of `tables`, voided ones included. */
-export function listAllRecords(tables, { recordSet, dates }) {
-  return dates.flatMap((date) =>
-    tables.flatMap((table) => getAllDayRecords(recordSet, table, date)),
-  );
 }
 
 function describeChange({ title, staffName, createdAt, reason, changes }, { t, formatters }) {

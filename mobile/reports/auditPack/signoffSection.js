@@ -1,7 +1,7 @@
-import { CHECK_PHASES, getAllDayRecords } from '@apronlog/domain';
+import { CHECK_PHASES, getAllDayRecords, getAllPeriodRecords } from '@apronlog/domain';
 import { describeRecord, getRecordContent, getStaffName } from '../../i18n/records/index.js';
 import { buildDateRows } from './grids.js';
-import { buildFootnoteTable, getFootnoteMark, listAllRecords } from './recordText.js';
+import { buildFootnoteTable, getFootnoteMark } from './recordText.js';
 
 function describeNotApplicableItem(result, { t, formatters }) {
   const reason = formatters.formatText(result, 'naReason');
@@ -47,7 +47,7 @@ function listSignedLabels(phase, { formatters, summary }) {
 }
 
 export function buildSignoffTables(context) {
-  const { t, dates, summary } = context;
+  const { t, recordSet, period, dates, summary } = context;
   const { gaps, phases, signoffs } = summary.signoffs;
   const gapKeys = new Set(gaps.map(({ businessDate, phase }) => `${businessDate} ${phase}`));
   const phaseColumns = phases.map(({ phase, signedCount, dueCount }) => ({
@@ -69,6 +69,6 @@ export function buildSignoffTables(context) {
       rows: [CHECK_PHASES.map((phase) => listSignedLabels(phase, context))],
       repeatedCellCount: 0,
     },
-    buildFootnoteTable(listAllRecords(['checkSignoffs'], context), context),
+    buildFootnoteTable(getAllPeriodRecords(recordSet, ['checkSignoffs'], period), context),
   ];
 }

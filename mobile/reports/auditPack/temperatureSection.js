@@ -1,6 +1,7 @@
 import {
   compareValues,
   getAllDayRecords,
+  getAllPeriodRecords,
   getAllRecords,
   getDayChecks,
   groupBy,
@@ -10,12 +11,7 @@ import { formatTemperatureValue } from '../../i18n/formatters.js';
 import { formatCode, formatOptionalTemperature } from '../../i18n/records/values.js';
 import { buildDateRows, buildInitialsKey, formatItemName, splitEvenly } from './grids.js';
 import { buildFigureColumns } from './recordTables.js';
-import {
-  buildFootnoteTable,
-  formatOptionalPercentage,
-  formatShortStamp,
-  listAllRecords,
-} from './recordText.js';
+import { buildFootnoteTable, formatOptionalPercentage, formatShortStamp } from './recordText.js';
 
 const TABLES = ['temperatureReadings', 'skippedChecks'];
 const MAX_EQUIPMENT_COLUMN_COUNT = 7;
@@ -123,7 +119,8 @@ function listGridEquipment(records, { recordSet, summary }) {
 }
 
 export function buildTemperatureTables(context) {
-  const records = listAllRecords(TABLES, context);
+  const { recordSet, period } = context;
+  const records = getAllPeriodRecords(recordSet, TABLES, period);
   const days = context.dates.map((date) => ({
     date,
     entriesByEquipmentId: getDayEntries(date, context),

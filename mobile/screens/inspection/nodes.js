@@ -2,7 +2,7 @@
 // `key` is unique among siblings, and `type` selects the component in `NodeRow`. `listChildren`
 // runs only while its node is expanded.
 
-import { compareValues, getAllDayRecords, groupBy, listDates } from '@apronlog/domain';
+import { compareValues, groupBy } from '@apronlog/domain';
 
 export function createCardNode(key, props, listChildren) {
   return { key, type: 'card', props, listChildren };
@@ -48,13 +48,6 @@ export function groupNodesByDay(nodes, { formatters }) {
   );
   return [...groupBy(sortedNodes, ({ businessDate }) => businessDate)].flatMap(([date, dayNodes]) =>
     prependHeading(formatters.formatDay(date), dayNodes),
-  );
-}
-
-/** Lists the period's records of `tables`, voided ones included. */
-export function listPeriodRecords(tables, { recordSet, period }) {
-  return listDates(period.fromDate, period.toDate).flatMap((date) =>
-    tables.flatMap((table) => getAllDayRecords(recordSet, table, date)),
   );
 }
 

@@ -1,6 +1,12 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { getLatestRecords, getPeriodRecords, getRecord, getRecords } from '@apronlog/domain';
+import {
+  getAllPeriodRecords,
+  getLatestRecords,
+  getPeriodRecords,
+  getRecord,
+  getRecords,
+} from '@apronlog/domain';
 import {
   createKitchenWithReading,
   createScheduledKitchen,
@@ -36,6 +42,16 @@ describe('queries', () => {
     assert.deepEqual(
       getPeriodRecords(kitchen.recordSet, 'temperatureReadings', period),
       readings.slice(1, 3),
+    );
+  });
+
+  it("includes a voided record among all of a period's records", () => {
+    const { kitchen, reading } = createKitchenWithReading(3);
+    const voidedReading = kitchen.correctRecord(reading, { voided: true });
+    const period = { fromDate: reading.businessDate, toDate: reading.businessDate };
+    assert.deepEqual(
+      getAllPeriodRecords(kitchen.recordSet, ['skippedChecks', 'temperatureReadings'], period),
+      [voidedReading],
     );
   });
 

@@ -1,4 +1,9 @@
-import { getKitchen, getOpenDateOverride, getReviewSchedule } from '@apronlog/domain';
+import {
+  getAllPeriodRecords,
+  getKitchen,
+  getOpenDateOverride,
+  getReviewSchedule,
+} from '@apronlog/domain';
 import { listRecordMarkers } from '@/i18n/records';
 import { formatWeekdays } from '@/i18n/records/values';
 import { describeReviewSchedule, describeReviewSignature } from '@/i18n/reviewDescriptions';
@@ -7,14 +12,14 @@ import {
   createGapNode,
   createRecordNode,
   groupNodesByDay,
-  listPeriodRecords,
 } from '@/screens/inspection/nodes';
 import { createCountBadge } from '@/screens/inspection/sections/badges';
 
 function listDiaryNodes({ unsignedDates }, context) {
-  const entryNodes = listPeriodRecords(['diaryEntries'], context).map(createRecordNode);
+  const { t, recordSet, period } = context;
+  const entryNodes = getAllPeriodRecords(recordSet, ['diaryEntries'], period).map(createRecordNode);
   const gapNodes = unsignedDates.map((businessDate) =>
-    createGapNode({ key: 'signature', businessDate, title: context.t('inspection.diary.gap') }),
+    createGapNode({ key: 'signature', businessDate, title: t('inspection.diary.gap') }),
   );
   return groupNodesByDay([...entryNodes, ...gapNodes], context);
 }
@@ -79,16 +84,17 @@ export function createOpenDaySection({ openDateOverrides }, context) {
 }
 
 export function createOtherLogSection({ logEntriesByType }, context) {
-  const { t } = context;
+  const { t, recordSet, period } = context;
   const props = {
     icon: 'truck',
     title: t('more.items.otherLogs'),
+    subtitle: Object.values(logEntriesByType).flat().length === 0 && t('inspection.emptySection'),
     badges: Object.entries(logEntriesByType).map(([type, entries]) =>
       createCountBadge(t, type, entries.length, 'neutral'),
     ),
   };
   return createCardNode('otherLogs', props, () => {
-    const records = listPeriodRecords(['logEntries', 'coolingCompletions'], context);
+    const records = getAllPeriodRecords(recordSet, ['logEntries', 'coolingCompletions'], period);
     return groupNodesByDay(records.map(createRecordNode), context);
   });
 }

@@ -1,4 +1,4 @@
-import { getCleaningTaskHistory } from '@apronlog/domain';
+import { getAllPeriodRecords, getCleaningTaskHistory } from '@apronlog/domain';
 import { joinParts } from '@/i18n/records';
 import {
   createCaptionNode,
@@ -6,7 +6,6 @@ import {
   createGapNode,
   createRecordNode,
   groupNodesByDay,
-  listPeriodRecords,
 } from '@/screens/inspection/nodes';
 import { createCountBadge } from '@/screens/inspection/sections/badges';
 
@@ -15,8 +14,8 @@ function createFieldsNode(record) {
 }
 
 function listSignoffNodes({ gaps }, context) {
-  const { t } = context;
-  const signoffNodes = listPeriodRecords(['checkSignoffs'], context).map((record) => ({
+  const { t, recordSet, period } = context;
+  const signoffNodes = getAllPeriodRecords(recordSet, ['checkSignoffs'], period).map((record) => ({
     ...createRecordNode(record),
     listChildren: () => [createFieldsNode(record)],
   }));

@@ -1,4 +1,4 @@
-import { getDayChecks, listDates, TEMPERATURE_LIMITS } from '@apronlog/domain';
+import { getAllPeriodRecords, getDayChecks, listDates, TEMPERATURE_LIMITS } from '@apronlog/domain';
 import { listTemperatureStatistics } from '@/components/charts/temperatureStatistics';
 import { getItemName, joinParts } from '@/i18n/records/values';
 import {
@@ -7,7 +7,6 @@ import {
   createGapNode,
   createRecordNode,
   groupNodesByDay,
-  listPeriodRecords,
   prependHeading,
 } from '@/screens/inspection/nodes';
 import { createCountBadge } from '@/screens/inspection/sections/badges';
@@ -37,7 +36,7 @@ function createMissedCheckNode({ equipmentId, businessDate, dueAt }, context) {
 function listCheckNodes(context, equipment) {
   const { recordSet, period } = context;
   const isListed = ({ equipmentId }) => !equipment || equipmentId === equipment.id;
-  const records = listPeriodRecords(['temperatureReadings', 'skippedChecks'], context);
+  const records = getAllPeriodRecords(recordSet, ['temperatureReadings', 'skippedChecks'], period);
   const missedChecks = listDates(period.fromDate, period.toDate)
     .flatMap((date) => getDayChecks(recordSet, date, period.now))
     .filter(({ status }) => status === 'missed');
