@@ -1,20 +1,19 @@
-import { ALLERGENS, getDishes, getKitchen, getLocalDateTime } from '@apronlog/domain';
+import { ALLERGENS, getDishes, getDishNotes, getKitchen, getLocalDateTime } from '@apronlog/domain';
 import { createDocumentLayout } from './layout/documentLayout.js';
 import { createReportContext } from './reportContext.js';
 import { describeOrigin } from './textBlocks.js';
 
 const ALLERGEN_MARK = { text: 'X', style: 'heading' };
 
-function buildDishRow({ name, allergens, meta }, { t }) {
-  // Each conflicting version's note may name a different cereal or nut.
-  const notes = [...new Set(meta.heads.map(({ payload }) => payload.notes))];
+function buildDishRow(dish, { t }) {
+  const { name, allergens, meta } = dish;
   return [
     { text: name, style: 'heading' },
     ...ALLERGENS.map((allergen) => allergens.includes(allergen) && ALLERGEN_MARK),
     [
       allergens.length === 0 && { text: t('records.values.noAllergens'), style: 'muted' },
       meta.hasConflict && { text: t('reports.matrix.conflict'), style: 'strong' },
-      notes,
+      getDishNotes(dish),
     ],
   ];
 }

@@ -9,6 +9,12 @@ export function getDishAllergens(dish) {
   );
 }
 
+/** Joins the notes of all conflicting versions, since each may name a different cereal or nut. */
+export function getDishNotes(dish) {
+  const notes = dish.meta.heads.map(({ payload }) => payload.notes).filter(Boolean);
+  return [...new Set(notes)].join('\n');
+}
+
 /** Lists the allergens that `dish` would lose if its conflict were resolved to `keptPayload`. */
 export function getOmittedAllergens(dish, keptPayload) {
   return getDishAllergens(dish).filter((allergen) => !keptPayload.allergens.includes(allergen));

@@ -1,4 +1,4 @@
-import { getDishAllergens } from '@apronlog/domain';
+import { getDishAllergens, getDishNotes } from '@apronlog/domain';
 import { useTranslation } from 'react-i18next';
 import { RecordRow } from '@/components/rows/RecordRow';
 
@@ -9,7 +9,7 @@ export function DishRow({ dish, onPress }) {
   return (
     <RecordRow
       title={dish.name}
-      description={dish.notes}
+      description={getDishNotes(dish)}
       badges={[
         ...allergens.map((code) => ({ label: t(`common.allergens.${code}`), tone: 'warning' })),
         allergens.length === 0 && { label: t('records.values.noAllergens'), tone: 'success' },

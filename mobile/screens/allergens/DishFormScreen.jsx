@@ -1,4 +1,10 @@
-import { getDishAllergens, getTextError, normalizeText, TEXT_LIMITS } from '@apronlog/domain';
+import {
+  getDishAllergens,
+  getDishNotes,
+  getTextError,
+  normalizeText,
+  TEXT_LIMITS,
+} from '@apronlog/domain';
 import { useTranslation } from 'react-i18next';
 import { useDishes } from '@/components/allergens/useDishes';
 import { Notice } from '@/components/common/Notice';
@@ -17,7 +23,7 @@ function getInitialValues(dish) {
     name: dish.name,
     allergens: getDishAllergens(dish),
     isConfirmed: !dish.meta.hasConflict,
-    notes: dish.notes ?? '',
+    notes: getDishNotes(dish),
   };
 }
 

@@ -20,7 +20,7 @@ function createKitchenWithDishes(dishes = DISHES) {
 function createKitchenWithConflict(latestChanges = { allergens: ['milk'] }) {
   const kitchen = createTestKitchen();
   const dish = kitchen.createRecord('dishes', { name: 'Chips', allergens: [] });
-  kitchen.updateRecord(dish, { allergens: ['gluten'] });
+  kitchen.updateRecord(dish, { allergens: ['gluten'], notes: 'Wheat coating' });
   kitchen.updateRecord(dish, latestChanges);
   return kitchen;
 }
@@ -151,6 +151,16 @@ describe('editor', () => {
     expect(screen.getByRole('checkbox', { name: 'Milk' })).toBeChecked();
   });
 
+  test('opens a conflicting dish with the notes of every version', async () => {
+    await openDishes(createKitchenWithConflict({ notes: 'Thick cut' }));
+
+    await pressButton(/Chips/);
+
+    expect(screen.getByLabelText('Notes (optional)')).toHaveDisplayValue(
+      /Wheat coating\sThick cut/,
+    );
+  });
+
   test('keeps a dish that is saved while in conflict with its deletion', async () => {
     await openDishes(createKitchenWithConflict({ archived: true }));
     await pressButton(/Chips/);
@@ -196,6 +206,12 @@ describe('free from', () => {
     await filterByAllergens([GLUTEN]);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('shows the notes of every conflicting version', async () => {
+    await filterByAllergens(['Milk'], createKitchenWithConflict({ notes: 'Thick cut' }));
+
+    expect(screen.getByText(/Wheat coating\sThick cut/)).toBeOnTheScreen();
   });
 
   test('excludes a dish when any conflicting version contains the allergen', async () => {

@@ -206,6 +206,17 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test('counts a dish that one device deleted while another edited it', async () => {
+  const kitchen = createTestKitchen();
+  const dish = kitchen.createRecord('dishes', { name: 'Hummus', allergens: [] });
+  kitchen.updateRecord(dish, { allergens: ['sesame'] });
+  kitchen.updateRecord(dish, { archived: true });
+
+  await openInspection({ kitchen });
+
+  expect(getCardQueries('Dishes and allergens').getByText('1 dish')).toBeOnTheScreen();
+});
+
 test('opens a photo of a document', async () => {
   const mime = 'image/jpeg';
   const app = await openSection('Documents', { kitchen: createKitchenWithDocument({ mime }) });

@@ -47,10 +47,15 @@ export function createSafeMethodSection({ readConfirmations }, context) {
   );
 }
 
-export function createAllergenSection(context) {
-  const props = { table: 'dishes', icon: 'peanut', title: context.t('more.items.dishes') };
-  return createTableSection(props, context, () =>
-    getDishes(context.recordSet).map((dish) => ({ key: dish.id, type: 'dish', props: { dish } })),
+export function createAllergenSection({ t, recordSet }) {
+  const dishes = getDishes(recordSet);
+  const props = {
+    icon: 'peanut',
+    title: t('more.items.dishes'),
+    subtitle: t('inspection.counts.dishes', { count: dishes.length }),
+  };
+  return createCardNode('dishes', props, () =>
+    dishes.map((dish) => ({ key: dish.id, type: 'dish', props: { dish } })),
   );
 }
 
