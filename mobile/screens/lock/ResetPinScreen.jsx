@@ -1,4 +1,4 @@
-import { buildUpdateWrite, findStaffByPin, getRecord, hashPin } from '@apronlog/domain';
+import { buildUpdateWrite, getRecord } from '@apronlog/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { OwnerSignIn } from '@/components/account/OwnerSignIn';
@@ -6,36 +6,29 @@ import { SignInLinkHandler } from '@/components/account/SignInLinkHandler';
 import { useOwnerSignIn } from '@/components/account/useOwnerSignIn';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/layout/Screen';
-import { NewPinPad } from '@/components/staff/NewPinPad';
+import { UniquePinPad } from '@/components/staff/UniquePinPad';
 import { useRecordWriter } from '@/hooks/store/useRecords';
-import { useKitchenId, useOwnerUserId } from '@/hooks/store/useServices';
+import { useOwnerUserId } from '@/hooks/store/useServices';
 import { useLockState } from '@/hooks/store/useStaff';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useFeedback } from '@/hooks/useFeedback';
-import { useOtherActiveStaff } from '@/screens/staff/useOtherActiveStaff';
 
 /** Changes the owner's PIN and goes back. It never unlocks: the new PIN must still be typed. */
 export function ResetPinScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { showMessage } = useFeedback();
   const recordWriter = useRecordWriter();
-  const kitchenId = useKitchenId();
   const ownerUserId = useOwnerUserId();
-  const otherStaff = useOtherActiveStaff(ownerUserId);
   const isInspecting = useLockState((state) => state.isInspecting);
   const ownerSignIn = useOwnerSignIn();
 
-  function getPinError(pin) {
-    return findStaffByPin(otherStaff, pin, kitchenId).length > 0 ? t('lock.reset.taken') : null;
-  }
-
-  const [savePin] = useAsyncAction(async (pin) => {
+  const [savePin] = useAsyncAction(async (pinHash) => {
     // The author is the owner, not whoever last unlocked the app.
     await recordWriter.saveWrites((context, recordSet) => [
       buildUpdateWrite(
         { ...context, staffId: ownerUserId },
         getRecord(recordSet, 'staff', ownerUserId),
-        { pinHash: hashPin(pin, kitchenId) },
+        { pinHash },
       ),
     ]);
     showMessage(t('lock.reset.saved'));
@@ -45,7 +38,7 @@ export function ResetPinScreen({ navigation, route }) {
   if (ownerSignIn.isVerified) {
     return (
       <Screen title={t('lock.reset.newPinTitle')} contentStyle={styles.content}>
-        <NewPinPad getPinError={getPinError} onComplete={savePin} />
+        <UniquePinPad staffId={ownerUserId} onComplete={savePin} />
       </Screen>
     );
   }

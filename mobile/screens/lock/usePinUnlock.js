@@ -24,7 +24,9 @@ export function usePinUnlock(staffMembers) {
     lockStore.getLockoutSecondsLeft,
   );
   const [pin, setPin] = useState('');
-  const [selectedStaffId, setSelectedStaffId] = useState(null);
+  const [pressedStaffId, setPressedStaffId] = useState(null);
+  // A sync can deactivate the selected person, whose name can then no longer be deselected.
+  const selectedStaffId = staffMembers.find(({ id }) => id === pressedStaffId)?.id;
   // The staff whose PIN was last typed, or null while one is being typed.
   const [matches, setMatches] = useState(null);
   const isAmbiguous = matches?.length > 1;
@@ -47,7 +49,7 @@ export function usePinUnlock(staffMembers) {
 
   function selectStaff(staffId) {
     if (isAmbiguous) unlockApp(staffId);
-    else setSelectedStaffId(staffId === selectedStaffId ? null : staffId);
+    else setPressedStaffId(staffId === selectedStaffId ? null : staffId);
   }
 
   function getPinError() {

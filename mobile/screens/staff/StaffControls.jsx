@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NavigationRow } from '@/components/rows/NavigationRow';
 import { RowGroup } from '@/components/rows/RowGroup';
+import { useOtherActiveStaff } from '@/components/staff/useOtherActiveStaff';
 import { useRecordWriter } from '@/hooks/store/useRecords';
 import { useOwnerUserId } from '@/hooks/store/useServices';
 import { useActiveStaff, useCanConfigure } from '@/hooks/store/useStaff';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useFeedback } from '@/hooks/useFeedback';
 import { StaffPinSheet } from '@/screens/staff/StaffPinSheet';
-import { useOtherActiveStaff } from '@/screens/staff/useOtherActiveStaff';
 import { useStaffLimit } from '@/screens/staff/useStaffLimit';
 
 /** A manager's actions on `staffMember`. A PIN can change on an expired plan too. */

@@ -13,12 +13,12 @@ import { ChoiceField } from '@/components/inputs/ChoiceField';
 import { FieldFrame } from '@/components/inputs/FieldFrame';
 import { TextField } from '@/components/inputs/TextField';
 import { FormScreen } from '@/components/layout/FormScreen';
+import { useOtherActiveStaff } from '@/components/staff/useOtherActiveStaff';
 import { useRecordSnapshot, useRecordWriter } from '@/hooks/store/useRecords';
 import { useOwnerUserId } from '@/hooks/store/useServices';
 import { useActiveStaff } from '@/hooks/store/useStaff';
 import { useForm } from '@/hooks/useForm';
 import { StaffPinSheet } from '@/screens/staff/StaffPinSheet';
-import { useOtherActiveStaff } from '@/screens/staff/useOtherActiveStaff';
 
 function getInitialValues({ name = '', role = 'staff', locale = null } = {}) {
   return { name, role, locale };

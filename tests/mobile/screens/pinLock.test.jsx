@@ -50,6 +50,19 @@ test("refuses another person's PIN after a name is picked", async () => {
   expect(screen.getByText('Wrong PIN. 4 tries left.')).toBeOnTheScreen();
 });
 
+test("accepts another person's PIN after the picked person is deactivated", async () => {
+  const kitchen = createTestKitchen();
+  const staffMember = kitchen.addStaff({ name: 'Sam', pin: STAFF_PIN });
+  await renderApp({ kitchen, pin: null });
+  await pressRole('radio', 'Sam');
+  kitchen.updateRecord(staffMember, { active: false });
+  await resumeAppAt(AFTER_IDLE_TIMEOUT);
+
+  await pressKeys(OWNER_PIN);
+
+  expect(queryPinLock()).toBeNull();
+});
+
 describe('lockout', () => {
   test('starts after 5 wrong tries', async () => {
     await enterWrongPins(5);

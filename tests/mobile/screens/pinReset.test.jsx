@@ -84,7 +84,7 @@ test("refuses another person's PIN", async () => {
 
   await pressKeys(STAFF_PIN);
 
-  expect(screen.getByText('Someone else has this PIN. Choose another.')).toBeOnTheScreen();
+  expect(screen.getByText('Someone else uses that PIN. Choose another.')).toBeOnTheScreen();
 });
 
 describe.each([
