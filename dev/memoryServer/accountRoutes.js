@@ -109,6 +109,7 @@ export function createAccountRoutes() {
     routes,
     accountsByEmail,
     sessionsByAccessToken,
+    sessionsByRefreshToken,
     magicLinks,
     addAccount,
     createSession,

@@ -18,20 +18,26 @@ export function createOwnerAccount({ adapters, httpClient, sessionStore }, kitch
     }
   }
 
+  // No copy of `refreshToken` is kept, so one that the server does not revoke expires unused.
+  async function revokeSession({ refreshToken }) {
+    await Promise.allSettled([postLogout(httpClient, refreshToken)]);
+  }
+
   return {
     /** Adopts the session that `requestSession()` returns, unless it is another account's. */
     reauthenticateOwner: (requestSession) =>
       runWithoutSync(async () => {
         const session = await requestSession();
         if (session.kitchenId !== kitchenId) {
-          // No copy of the refresh token is kept, so one that is not revoked expires unused.
-          await Promise.allSettled([postLogout(httpClient, session.refreshToken)]);
+          await revokeSession(session);
           throw new AppError(
             'wrong_account',
             `kitchenId must be ${kitchenId}, received ${session.kitchenId}`,
           );
         }
+        const previousSession = sessionStore.getState().session;
         await sessionStore.saveSession(session);
+        if (previousSession) await revokeSession(previousSession);
       }),
 
     changePassword: (password) =>

@@ -4,6 +4,7 @@ import {
   createKitchenWithStaff,
   launchAppFromLink,
   openSettings,
+  readStoredSession,
   requestLink,
   STAFF_PIN,
   submitCredentials,
@@ -38,6 +39,16 @@ describe('Change password', () => {
     await changePassword('a new secret');
 
     expect(screen.getByText('Everything is synced')).toBeOnTheScreen();
+  });
+
+  test('revokes the previous refresh token when the owner signs in again', async () => {
+    const app = await openSettings();
+    await pressButton('Change password');
+
+    await submitCredentials(OWNER_LOGIN);
+
+    const { refreshToken } = await readStoredSession(app);
+    expect([...app.server.sessionsByRefreshToken.keys()]).toEqual([refreshToken]);
   });
 
   test('refuses a short password', async () => {
