@@ -1,5 +1,6 @@
 // Pagination computes heights from these values, in CSS pixels, and the style sheet is built from
-// them. No text is white, because a print engine may omit backgrounds.
+// them. No text is white, because a print engine may omit backgrounds. No cell has its own
+// background, which in a zoomed-out viewer would cover the previous cell's border.
 
 // Slightly shorter than A4, so that rounding never adds a blank page.
 export const PAGE_SIZES = {
@@ -66,7 +67,8 @@ footer{position:absolute;left:${x}px;right:${x}px;bottom:${y}px;border-top:${BOR
 h2{height:${SECTION_HEADING_HEIGHT}px;margin:0;padding-top:18px;border-bottom:2px solid;font-size:15px;line-height:20px;color:${COLORS.primary}}
 table{width:100%;margin-top:${TABLE_GAP}px;border-spacing:0;table-layout:fixed}
 td,th{border:solid transparent;border-width:0 ${BORDER_WIDTH}px ${BORDER_WIDTH}px 0;text-align:left;vertical-align:top}
-th{vertical-align:bottom;background:${COLORS.fill}}
+th{vertical-align:bottom}
+thead{background:${COLORS.fill}}
 p{margin:0;white-space:pre-wrap;overflow-wrap:break-word;tab-size:1}
 .list td,.list th{border-bottom-color:${COLORS.border}}
 .grid td,.grid th,.tiles td{border-color:${COLORS.border}}
