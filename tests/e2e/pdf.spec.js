@@ -69,7 +69,7 @@ test.describe('the audit pack of a week with records', () => {
     'Temperature checks done': `${temperatures.completionPercentage}% ${temperatures.completedCheckCount} of ${temperatures.dueCheckCount} done ${temperatures.missedCheckCount} missed, ${temperatures.notInUseCount} not in use`,
     'Open flags': `${flags.openCount} ${flags.resolvedCount} resolved, ${flags.withdrawnCount} withdrawn`,
     'Opening and closing checks': `${signoffs.completionPercentage}% ${signoffs.signedCount} of ${signoffs.dueCount} signed off`,
-    'Cleaning done': `${cleaning.completionPercentage}% ${cleaning.onTimeCount} of ${cleaning.dueCount} on time ${cleaning.lateCount} late, ${cleaning.notDoneCount} not done`,
+    'Cleaning done': `${cleaning.completionPercentage}% ${cleaning.onTimeCount} on time, ${cleaning.lateCount} late ${cleaning.notDoneCount} of ${cleaning.dueCount} not done`,
     'Diary days signed': `${diary.completionPercentage}% ${diary.signedDayCount} of ${diary.openDayCount} signed`,
     'Training records': `${training.recordCount} ${training.expiredCount} expired`,
     'Safe methods read': `${readConfirmations.completionPercentage}% ${readConfirmations.confirmedCount} of ${readConfirmations.dueCount} confirmed`,

@@ -50,7 +50,7 @@ function ResultSummary({ matchCount, dishCount }) {
       <AppText variant="caption" color="secondaryText">
         {joinParts(
           t('allergens.freeFrom.resultCount', { matchCount, count: dishCount }),
-          t('allergens.freeFrom.lastSync', { time: formatTimestamp(syncedAt) }),
+          t('sync.status.lastSync', { time: formatTimestamp(syncedAt) }),
         )}
       </AppText>
     </>

@@ -35,7 +35,7 @@ test.each(['trial', 'pro'])('shows the compliance of the period on the %s plan',
 test.each(['lite', 'expired'])('explains that the %s plan has no analytics', async (plan) => {
   await openAnalytics({ kitchen: createTestKitchen(), plan });
 
-  expect(screen.getByText('Analytics come with Pro')).toBeOnTheScreen();
+  expect(screen.getByText('Analytics comes with Pro')).toBeOnTheScreen();
 });
 
 test('leads from Lite to the plans', async () => {
