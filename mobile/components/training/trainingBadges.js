@@ -12,8 +12,8 @@ export function getTrainingBadge(t, { status, isRenewed }) {
   return { ...BADGE_STYLES[key], label: t(`training.statuses.${key}`) };
 }
 
-/** Returns the `StatusBadge` props for the most urgent of one person's `entries`, or null. */
-export function getTrainingWarningBadge(t, entries) {
+/** Returns `{ tone, label }` for the most urgent of one person's `entries`, or null. */
+export function getTrainingWarning(t, entries) {
   const status = ['expired', 'expiring_soon'].find((candidate) =>
     entries.some((entry) => entry.status === candidate && !entry.isRenewed),
   );

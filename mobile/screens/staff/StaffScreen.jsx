@@ -11,7 +11,7 @@ import { Notice } from '@/components/common/Notice';
 import { SectionHeading } from '@/components/common/SectionHeading';
 import { Screen } from '@/components/layout/Screen';
 import { RowGroup } from '@/components/rows/RowGroup';
-import { getTrainingWarningBadge } from '@/components/training/trainingBadges';
+import { getTrainingWarning } from '@/components/training/trainingBadges';
 import { useBusinessDate } from '@/hooks/store/useClock';
 import { useRecordSet } from '@/hooks/store/useRecords';
 import { useCanConfigure, useIsManager } from '@/hooks/store/useStaff';
@@ -27,12 +27,12 @@ export function StaffScreen({ navigation }) {
   const inactiveStaff = getRecords(recordSet, 'staff').filter((item) => !isStaffActive(item));
   const addStaff = useStaffLimit(() => navigation.navigate('StaffForm', {}));
 
-  function renderRow(staffMember, badge) {
+  function renderRow(staffMember, warning) {
     return (
       <StaffRow
         key={staffMember.id}
         staffMember={staffMember}
-        badge={badge}
+        warning={warning}
         onPress={() => navigation.navigate('StaffDetail', { staffId: staffMember.id })}
       />
     );
@@ -54,7 +54,7 @@ export function StaffScreen({ navigation }) {
       ))}
       <RowGroup>
         {byStaff.map(({ staffMember, entries }) =>
-          renderRow(staffMember, getTrainingWarningBadge(t, entries)),
+          renderRow(staffMember, getTrainingWarning(t, entries)),
         )}
       </RowGroup>
       {inactiveStaff.length > 0 && <SectionHeading title={t('staff.inactive')} />}
