@@ -90,7 +90,7 @@ export const CHECK_ITEMS_BY_PHASE = {
       key: 'food_storage',
       label: {
         en: 'Food is put away, covered and labelled',
-        tr: 'Gıdalar kapatıldı, etiketlendi ve kaldırıldı',
+        tr: 'Gıdalar üstü kapalı ve etiketli olarak kaldırıldı',
       },
       linkedLog: null,
       safeMethodKey: 'chilled_storage',

@@ -33,8 +33,8 @@ Vitrini doldurmadan önce soğutun, gıdayı dolaptan azar azar çıkarın.
 Böylece daha az gıda sıcakta bekler.`,
     },
     correctiveGuidance: {
-      en: "If a fridge fails, put its food in another one or somewhere cold. Throw away anything that has been warm for over 4 hours. If you cannot move it, or nobody knows how long it was warm, ask your council's environmental health team.",
-      tr: 'Buzdolabı bozulursa gıdayı başka bir dolaba veya soğuk bir yere alın. 4 saatten uzun süre soğutmasız kalan her şeyi atın. Taşıyamıyorsanız veya süre bilinmiyorsa belediyenin çevre sağlığı ekibine danışın.',
+      en: "If a fridge fails, put its food in another one or somewhere cold. Throw away anything that has not been kept cold for over 4 hours. If you cannot move the food, or nobody knows when the fridge failed, ask your council's environmental health team.",
+      tr: 'Buzdolabı bozulursa gıdayı başka bir dolaba veya soğuk bir yere alın. 4 saatten uzun süre soğutmasız kalan her şeyi atın. Gıdayı taşıyamıyorsanız veya dolabın ne zaman bozulduğu bilinmiyorsa belediyenin çevre sağlığı ekibine danışın.',
     },
   },
   {
@@ -76,7 +76,7 @@ Büyük miktarları güvenle soğutmak zordur.`,
       en: `Thaw food right through, unless its label says to cook it frozen.
 A frozen middle can stay raw while the outside cooks.
 
-Thaw in the fridge where you can. In a hurry, use the microwave, or a sealed tub under the cold tap.
+Thaw in the fridge where you can. In a hurry, use the microwave's defrost setting, or a sealed tub under the cold tap.
 On a worktop, the outside gets warm enough for bacteria.
 
 Keep thawing meat covered, underneath other food. Clean and disinfect the sink if you used it.
@@ -87,7 +87,7 @@ Food can look thawed and still be frozen in the middle.`,
       tr: `Etiketinde donmuş hâlde pişirileceği yazmıyorsa gıdayı tamamen çözdürün.
 Dışı pişerken donuk kalan ortası çiğ kalabilir.
 
-Mümkünse buzdolabında çözdürün. Aceleniz varsa mikrodalgada veya kapalı kapta akan soğuk su altında çözdürün.
+Mümkünse buzdolabında çözdürün. Aceleniz varsa mikrodalganın buz çözme ayarında veya kapalı kapta akan soğuk su altında çözdürün.
 Tezgâhta gıdanın dışı bakteri üreyecek kadar ısınır.
 
 Çözülen eti üstü kapalı olarak diğer gıdaların altında tutun. Evyeyi kullandıysanız temizleyip dezenfekte edin.
@@ -129,8 +129,8 @@ Her birine adını ve dondurduğunuz günü yazın.
 Böylece önce hangisini kullanacağınızı ve ne kadar ömrü kaldığını bilirsiniz.`,
     },
     correctiveGuidance: {
-      en: 'If a freezer fails, move food that is still hard to another one. Let softening food finish thawing safely. Cook thawed food right through, or bin it. Melting ice cream is served at once or thrown away, never frozen again.',
-      tr: 'Dondurucu bozulursa hâlâ sert olan gıdayı başka dondurucuya alın. Yumuşayan gıdayı güvenli şekilde çözdürün. Çözülmüş gıdayı iyice pişirin veya atın. Eriyen dondurma hemen servis edilir veya atılır, asla yeniden dondurulmaz.',
+      en: 'If a freezer fails, move food that is still hard to another one. Let softening food finish thawing safely. Cook thawed food right through and serve or chill it at once, or bin it. Melting ice cream is served at once or thrown away, never frozen again.',
+      tr: 'Dondurucu bozulursa hâlâ sert olan gıdayı başka dondurucuya alın. Yumuşayan gıdayı güvenli şekilde çözdürün. Çözülmüş gıdayı iyice pişirip hemen servis edin ya da soğutun; bu olmuyorsa atın. Eriyen dondurma hemen servis edilir veya atılır, asla yeniden dondurulmaz.',
     },
   },
 ];

@@ -30,7 +30,7 @@ export const CONTROL_POINTS = [
       tr: "Buzdolapları 5°C'nin altında olmalı, gıda 8°C'yi asla geçmemeli.",
     },
     action: {
-      en: 'Move the food to another fridge. Throw away anything warm for over 4 hours.',
+      en: 'Move the food to another fridge. Throw away anything not kept cold for over 4 hours.',
       tr: 'Gıdayı başka buzdolabına alın. 4 saatten uzun süre soğutmasız kalanları atın.',
     },
   },
@@ -44,8 +44,8 @@ export const CONTROL_POINTS = [
     },
     limit: { en: 'Freezers below −18°C.', tr: "Dondurucular −18°C'nin altında." },
     action: {
-      en: 'Move hard food to another freezer. Cook thawed food or bin it.',
-      tr: 'Sert olan gıdayı başka dondurucuya alın. Çözülmüş gıdayı pişirin veya atın.',
+      en: 'Move food that is still hard to another freezer. Cook thawed food or bin it.',
+      tr: 'Hâlâ sert olan gıdayı başka dondurucuya alın. Çözülmüş gıdayı pişirin veya atın.',
     },
   },
   {

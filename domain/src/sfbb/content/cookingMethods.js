@@ -50,13 +50,13 @@ Rice left out can form a poison that reheating does not remove.
 Soak and cook dried beans as the packet says.
 Undercooked beans can hold natural poisons.
 
-Keep shellfish labels for 60 days. Bin mussels that are open or broken when raw, or still shut when cooked.
+Keep shellfish labels for 60 days after opening. Bin mussels that are open or broken when raw, or still shut when cooked.
 Bad shellfish causes illness, and the law says it must be traceable.
 
 Keep fresh fish at 0°C to 4°C.
 Fish such as tuna and mackerel can make people ill after getting warm.
 
-Kebabs, sushi, sous vide and vacuum packing need a method of your own. Agree it with your council.
+Kebabs, sushi, pink burgers, sous vide, vacuum packing and the like need a method of your own. Agree it with your council.
 These starter methods do not cover their risks.`,
       tr: `Az pişmiş veya çiğ yumurtalı yemeklerde British Lion damgalı ya da pastörize yumurta kullanın. Diğerlerini tam pişirin.
 Yumurtanın içinde bakteri olabilir.
@@ -67,13 +67,13 @@ Dışarıda kalan pilavda ısıtmakla yok olmayan bir zehir oluşabilir.
 Kuru baklagilleri pakette yazdığı gibi ıslatın ve pişirin.
 Az pişmiş baklagillerde doğal zehirler kalabilir.
 
-Kabuklu deniz ürünü etiketlerini 60 gün saklayın. Çiğken açık veya kırık olan, pişince açılmayan midyeleri atın.
+Kabuklu deniz ürünü etiketlerini paketi açtıktan sonra 60 gün saklayın. Çiğken açık veya kırık olan midyeleri de pişince açılmayanları da atın.
 Bozuk deniz ürünü hasta eder. Yasaya göre kaynağı izlenebilmelidir.
 
 Taze balığı 0°C ile 4°C arasında saklayın.
 Ton balığı ve uskumru gibi balıklar soğukta tutulmazsa zehirleyebilir.
 
-Döner ve kebap, suşi, sous vide ve vakumlama için kendi yönteminiz gerekir. Belediyenizle görüşerek belirleyin.
+Döner ve kebap, suşi, az pişmiş burger, sous vide, vakumlama ve benzerleri için kendi yönteminiz gerekir. Belediyenizle görüşerek belirleyin.
 Bu başlangıç yöntemleri onların risklerini kapsamaz.`,
     },
     correctiveGuidance: {
@@ -124,7 +124,7 @@ Fry with the oil under 175°C and the basket half full. Use a timer.
 The food cooks evenly and does not burn.
 
 Cut fresh chips evenly, leave them in cold water for 30 to 180 minutes, then rinse.
-Soaking takes out the sugars that turn into acrylamide.
+Soaking takes out some of the sugars that turn into acrylamide.
 
 Skim out crumbs, and filter or change the oil often.
 Old oil and burnt bits raise the level.`,
@@ -184,7 +184,7 @@ Yeni yemek için yeni bir kontrol gerekebilir.`,
       en: `Hold hot food at 63°C or hotter, and check it with a clean probe.
 This is the law. Bacteria grow in food that is only warm.
 
-Heat the unit first, and put in only food that is fully cooked and very hot.
+Heat the unit first, and put in only food that is fully cooked and steaming hot.
 A hot-hold keeps heat in. It cannot cook or reheat safely.
 
 Hot food can be on show without heat once only, for 2 hours at most. Never top it up with fresh food.
@@ -195,7 +195,7 @@ Food must stay hot all the way to the customer.`,
       tr: `Sıcak yemeği 63°C'de veya daha sıcak tutun ve temiz probla kontrol edin.
 Bu yasal zorunluluktur. Ilık yemekte bakteri ürer.
 
-Üniteyi önceden ısıtın. İçine yalnızca tam pişmiş ve çok sıcak yemek koyun.
+Üniteyi önceden ısıtın. İçine yalnızca tam pişmiş ve buharı çıkacak kadar sıcak yemek koyun.
 Sıcak tutma ünitesi ısıyı korur. Güvenli şekilde pişiremez veya ısıtamaz.
 
 Sıcak yemek ısıtmasız olarak yalnızca bir kez, en fazla 2 saat sergilenebilir. Üzerine asla taze yemek eklemeyin.

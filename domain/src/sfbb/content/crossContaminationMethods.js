@@ -12,7 +12,7 @@ Hands carry bacteria and viruses straight to the plate.
 Work in clean clothes. Put on a fresh apron after handling raw food.
 Dirty clothes and aprons carry germs around the kitchen.
 
-Tie back or cover your hair. Take off watches and jewellery, apart from a plain wedding ring.
+Tie back your hair and wear a hat. Take off watches and jewellery, apart from a plain wedding ring.
 They hold dirt and can drop into food.
 
 Never eat, drink, smoke or vape while you work with food.
@@ -29,13 +29,13 @@ Eller, bakteri ve virüsleri doğrudan tabağa taşır.
 Temiz kıyafetle çalışın. Çiğ gıdayla çalıştıktan sonra temiz önlük takın.
 Kirli kıyafet ve önlükler mikropları mutfağa yayar.
 
-Saçınızı toplayın veya örtün. Düz alyans dışındaki takıları ve saatinizi çıkarın.
+Saçınızı toplayın ve bone ya da kep takın. Düz alyans dışındaki takıları ve saatinizi çıkarın.
 Bunlar kir tutar ve yemeğe düşebilir.
 
 Gıdayla çalışırken bir şey yiyip içmeyin, sigara veya elektronik sigara kullanmayın.
 Mikroplar ağzınızdan parmaklarınıza geçer.
 
-İshal veya kusma varsa hemen yöneticiye söyleyin. Belirtiler bittikten sonra 48 saat işe gelmeyin.
+İshal veya kusma varsa hemen yöneticiye söyleyin. Belirtiler bitip üzerinden 48 saat geçene kadar işe gelmeyin.
 Kendinizi iyi hissetseniz de hastalığı bulaştırabilirsiniz.
 
 Her kesiği ve yarayı parlak renkli, su geçirmez yara bandıyla kapatın.
