@@ -5,11 +5,9 @@ import { AppText } from '@/components/common/AppText';
 import { IconLine } from '@/components/common/IconLine';
 import { Notice } from '@/components/common/Notice';
 import { SectionHeading } from '@/components/common/SectionHeading';
-import { LoadingBoundary } from '@/components/feedback/LoadingBoundary';
 import { BottomSheet } from '@/components/sheets/BottomSheet';
 import { SheetContent } from '@/components/sheets/SheetContent';
 import { useNow } from '@/hooks/store/useClock';
-import { useLoadedPeriod } from '@/hooks/store/useLoadedPeriod';
 import { usePlan } from '@/hooks/store/usePlan';
 import { useRecordSet, useRecordWriter } from '@/hooks/store/useRecords';
 import { useAdapters } from '@/hooks/store/useServices';
@@ -51,7 +49,6 @@ function SignDiaryForm({ businessDate, onClose }) {
   const recordWriter = useRecordWriter();
   const recordSet = useRecordSet();
   const now = useNow();
-  const loader = useLoadedPeriod({ fromDate: businessDate, toDate: businessDate });
   const isLate = isDiaryEntryLate(recordSet, { createdAt: now, businessDate });
   const canSign = features.canWrite && getDiaryDay(recordSet, businessDate, now).canSign;
 
@@ -77,14 +74,14 @@ function SignDiaryForm({ businessDate, onClose }) {
       footer={
         <ActionButton
           label={t('checks.diary.sign', { name })}
-          isDisabled={!canSign || !loader.isLoaded}
+          isDisabled={!canSign}
           isLoading={form.isSubmitting}
           onPress={form.submitForm}
         />
       }
     >
       {canSign ? (
-        <LoadingBoundary loader={loader}>
+        <>
           {isLate && (
             <Notice
               tone="warning"
@@ -95,7 +92,7 @@ function SignDiaryForm({ businessDate, onClose }) {
           )}
           <Notice message={t('checks.diary.statement')} />
           <DayFindings findings={getDiaryDayFindings(recordSet, businessDate, now)} />
-        </LoadingBoundary>
+        </>
       ) : (
         <Notice
           tone="neutral"
@@ -106,7 +103,7 @@ function SignDiaryForm({ businessDate, onClose }) {
   );
 }
 
-/** Signs the diary of `businessDate`. `onClose` is called after signing and on dismissal. */
+/** Signs `businessDate`, which must be loaded. Calls `onClose` after signing and on dismissal. */
 export function SignDiarySheet({ businessDate, onClose }) {
   return (
     <BottomSheet onDismiss={onClose}>

@@ -6,11 +6,11 @@ import { Screen } from '@/components/layout/Screen';
 import { SyncRefreshControl } from '@/components/layout/SyncRefreshControl';
 import { CONTROL_HEIGHT, SPACING } from '@/constants/sizes';
 import { useCanConfigure } from '@/hooks/store/useStaff';
+import { useTaskStatuses } from '@/hooks/store/useTaskStatuses';
 import { CleaningTaskGroup } from '@/screens/cleaning/CleaningTaskGroup';
 import { FrequencyTabs } from '@/screens/cleaning/FrequencyTabs';
 import { NoTasksPlaceholder } from '@/screens/cleaning/NoTasksPlaceholder';
 import { useAddTask } from '@/screens/cleaning/useAddTask';
-import { useTaskStatuses } from '@/screens/cleaning/useTaskStatuses';
 
 const GROUPS = ['overdue', 'due', 'upcoming'];
 

@@ -7,9 +7,9 @@ import { TextField } from '@/components/inputs/TextField';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { useBusinessDate } from '@/hooks/store/useClock';
 import { useRecordSnapshot } from '@/hooks/store/useRecords';
+import { useTaskStatus } from '@/hooks/store/useTaskStatuses';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useCleaningTaskForm } from '@/screens/cleaning/useCleaningTaskForm';
-import { useTaskStatus } from '@/screens/cleaning/useTaskStatuses';
 
 export function CleaningTaskFormScreen({ navigation, route }) {
   const { taskId, name: initialName, frequency: initialFrequency = 'daily' } = route.params ?? {};

@@ -8,12 +8,12 @@ import { Screen } from '@/components/layout/Screen';
 import { usePlan } from '@/hooks/store/usePlan';
 import { useRecord } from '@/hooks/store/useRecords';
 import { useCanConfigure } from '@/hooks/store/useStaff';
+import { useTaskStatus } from '@/hooks/store/useTaskStatuses';
 import { useFormatters } from '@/hooks/useFormatters';
 import { TaskActions } from '@/screens/cleaning/TaskActions';
 import { TaskHistoryRow } from '@/screens/cleaning/TaskHistoryRow';
 import { TaskOverview } from '@/screens/cleaning/TaskOverview';
 import { useTaskHistory } from '@/screens/cleaning/useTaskHistory';
-import { useTaskStatus } from '@/screens/cleaning/useTaskStatuses';
 
 export function CleaningTaskScreen({ navigation, route }) {
   const { taskId } = route.params;

@@ -1,18 +1,14 @@
-import { addDays, getCleaningWeekGrid, getWeekStartDate } from '@apronlog/domain';
+import { addDays, getCleaningWeekGrid, getWeekStartDate, WEEKDAYS } from '@apronlog/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { IconAction } from '@/components/buttons/IconAction';
-import { AppText } from '@/components/common/AppText';
 import { EmptyListPlaceholder } from '@/components/common/EmptyListPlaceholder';
+import { WeekPager } from '@/components/diary/WeekPager';
 import { LoadingBoundary } from '@/components/feedback/LoadingBoundary';
 import { Screen } from '@/components/layout/Screen';
-import { SPACING } from '@/constants/sizes';
 import { useBusinessDate, useNow } from '@/hooks/store/useClock';
+import { useEarliestDate } from '@/hooks/store/useEarliestDate';
 import { useLoadedPeriod } from '@/hooks/store/useLoadedPeriod';
 import { useRecordSet } from '@/hooks/store/useRecords';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useEarliestDate } from '@/screens/cleaning/useEarliestDate';
 import { WeekGrid } from '@/screens/cleaning/WeekGrid';
 
 // The oldest week can start before the archive or before Setup.
@@ -27,43 +23,22 @@ function clearCellsBefore({ task, cells }, earliestDate) {
 
 export function CleaningWeekScreen() {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
   const recordSet = useRecordSet();
   const now = useNow();
   const businessDate = useBusinessDate();
   const earliestDate = useEarliestDate();
   const [fromDate, setFromDate] = useState(getWeekStartDate(businessDate));
-  const toDate = addDays(fromDate, 6);
-  const loader = useLoadedPeriod({ fromDate, toDate });
+  const loader = useLoadedPeriod({ fromDate, toDate: addDays(fromDate, WEEKDAYS.length - 1) });
   const { dates, rows } = getCleaningWeekGrid(recordSet, { date: fromDate, now });
 
   return (
     <Screen title={t('cleaning.week.title')} isScrollable={false}>
-      <View style={styles.pager}>
-        <IconAction
-          icon="chevron-left"
-          color="primary"
-          label={t('cleaning.week.previous')}
-          isDisabled={fromDate <= earliestDate}
-          onPress={() => setFromDate(addDays(fromDate, -7))}
-        />
-        <AppText
-          role="heading"
-          aria-live="polite"
-          variant="subtitle"
-          align="center"
-          style={styles.period}
-        >
-          {`${formatDate(fromDate, 'short')} – ${formatDate(toDate)}`}
-        </AppText>
-        <IconAction
-          icon="chevron-right"
-          color="primary"
-          label={t('cleaning.week.next')}
-          isDisabled={toDate >= businessDate}
-          onPress={() => setFromDate(addDays(fromDate, 7))}
-        />
-      </View>
+      <WeekPager
+        fromDate={fromDate}
+        minimumDate={earliestDate}
+        maximumDate={businessDate}
+        onMove={(dayCount) => setFromDate(addDays(fromDate, dayCount))}
+      />
       <LoadingBoundary loader={loader}>
         {rows.length > 0 ? (
           <WeekGrid dates={dates} rows={rows.map((row) => clearCellsBefore(row, earliestDate))} />
@@ -78,8 +53,3 @@ export function CleaningWeekScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  pager: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
-  period: { flex: 1 },
-});

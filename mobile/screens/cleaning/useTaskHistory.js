@@ -1,9 +1,9 @@
 import { addDays, getCleaningTaskHistory } from '@apronlog/domain';
 import { useMemo, useState } from 'react';
 import { useBusinessDate, useNow } from '@/hooks/store/useClock';
+import { useEarliestDate } from '@/hooks/store/useEarliestDate';
 import { useLoadedPeriod } from '@/hooks/store/useLoadedPeriod';
 import { useRecordSet } from '@/hooks/store/useRecords';
-import { useEarliestDate } from '@/screens/cleaning/useEarliestDate';
 
 const PAGE_DAY_COUNTS = { daily: 28, weekly: 56, deep: 92 };
 

@@ -11,7 +11,7 @@ import { DayTotals } from '@/screens/diary/DayTotals';
 import { TradingNotice } from '@/screens/diary/TradingNotice';
 
 /** `day` is the result of `getDiaryDay`. */
-export function DayPage({ day, isToday }) {
+export function DayPage({ day, isToday, isCleaningLoaded }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const statusStyle = DAY_STATUS_STYLES[day.status];
@@ -27,7 +27,7 @@ export function DayPage({ day, isToday }) {
       <TradingNotice day={day} isToday={isToday} />
       {day.canWrite ? (
         <>
-          <DayTotals day={day} isToday={isToday} />
+          <DayTotals day={day} isToday={isToday} isCleaningLoaded={isCleaningLoaded} />
           <DayEntries day={day} />
         </>
       ) : (

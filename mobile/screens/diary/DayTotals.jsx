@@ -67,8 +67,11 @@ function TemperatureTotalRow({ progress, onPress }) {
   );
 }
 
-function CleaningTotalRow({ progress, isToday, onPress }) {
+function CleaningTotalRow({ progress, isLoaded, isToday, onPress }) {
   const { t } = useTranslation();
+  const rowProps = { icon: 'spray-bottle', title: t('common.tabs.cleaning') };
+  if (!isLoaded) return <NavigationRow {...rowProps} subtitle={t('common.loading')} />;
+
   const { dueCount: total, doneCount, overdueCount } = progress;
   const notDoneCount = total - doneCount;
   const problemText = isToday
@@ -76,9 +79,8 @@ function CleaningTotalRow({ progress, isToday, onPress }) {
     : notDoneCount > 0 && t('diary.totals.notDone', { notDoneCount });
   return (
     <NavigationRow
-      icon="spray-bottle"
+      {...rowProps}
       tone={getTotalTone({ hasProblem: Boolean(problemText), doneCount, total })}
-      title={t('common.tabs.cleaning')}
       subtitle={
         total > 0
           ? joinParts(t('home.day.cleaned', { doneCount, total }), problemText)
@@ -90,7 +92,7 @@ function CleaningTotalRow({ progress, isToday, onPress }) {
 }
 
 /** The sign-offs and totals of `day`. A closed day lists only the rows that have records. */
-export function DayTotals({ day, isToday }) {
+export function DayTotals({ day, isToday, isCleaningLoaded }) {
   const navigation = useNavigation();
   const { isOpen, signoffs, temperatures, cleaning } = day;
 
@@ -108,6 +110,7 @@ export function DayTotals({ day, isToday }) {
       {(isOpen || cleaning.doneCount > 0) && (
         <CleaningTotalRow
           progress={cleaning}
+          isLoaded={isCleaningLoaded}
           isToday={isToday}
           onPress={createTabHandler('Cleaning')}
         />

@@ -8,12 +8,13 @@ import { LoadingBoundary } from '@/components/feedback/LoadingBoundary';
 import { Screen } from '@/components/layout/Screen';
 import { SyncRefreshControl } from '@/components/layout/SyncRefreshControl';
 import { useBusinessDate, useNow } from '@/hooks/store/useClock';
+import { useEarliestDate } from '@/hooks/store/useEarliestDate';
 import { useLoadedPeriod } from '@/hooks/store/useLoadedPeriod';
 import { usePlan } from '@/hooks/store/usePlan';
 import { useRecordSet } from '@/hooks/store/useRecords';
 import { useAdapters } from '@/hooks/store/useServices';
 import { useActiveStaff } from '@/hooks/store/useStaff';
-import { useEarliestDate } from '@/screens/cleaning/useEarliestDate';
+import { getRecentStartDate } from '@/persistence/dayLoading';
 import { DayPage } from '@/screens/diary/DayPage';
 import { ReviewRows } from '@/screens/diary/ReviewRows';
 import { useSelectedDate } from '@/screens/diary/useSelectedDate';
@@ -42,7 +43,10 @@ export function DiaryScreen() {
 
   const fromDate = getWeekStartDate(selectedDate);
   const week = { fromDate, toDate: addDays(fromDate, WEEKDAYS.length - 1) };
-  const loader = useLoadedPeriod(week);
+  const periodLoader = useLoadedPeriod(week);
+  // A recent week is in memory. Only its cleaning totals wait, for completions before the week.
+  const isInMemory = fromDate >= getRecentStartDate(currentDate);
+  const loader = isInMemory ? { ...periodLoader, isLoaded: !periodLoader.error } : periodLoader;
   const day = getDiaryDay(useRecordSet(), selectedDate, useNow());
   const isToday = selectedDate === currentDate;
   const hasOwnSignature = day.signatures.some(({ staffId }) => staffId === staffMember.id);
@@ -89,7 +93,7 @@ export function DiaryScreen() {
       />
       <ReadOnlyNotice />
       <LoadingBoundary loader={loader}>
-        <DayPage day={day} isToday={isToday} />
+        <DayPage day={day} isToday={isToday} isCleaningLoaded={isToday || periodLoader.isLoaded} />
       </LoadingBoundary>
       <ReviewRows />
       {isPickingDate && (

@@ -8,10 +8,10 @@ import { SurfaceCard } from '@/components/common/SurfaceCard';
 import { WeekPager } from '@/components/diary/WeekPager';
 import { ICON_SIZE, RADIUS, SPACING } from '@/constants/sizes';
 import { useBusinessDate, useNow } from '@/hooks/store/useClock';
+import { useEarliestDate } from '@/hooks/store/useEarliestDate';
 import { useRecordSet } from '@/hooks/store/useRecords';
 import { useColors } from '@/hooks/useColors';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useEarliestDate } from '@/screens/cleaning/useEarliestDate';
 import { DAY_STATUS_STYLES } from '@/screens/diary/dayStatuses';
 
 // Seven columns cannot wrap, so large text shrinks to fit its column.

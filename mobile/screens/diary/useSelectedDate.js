@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useBusinessDate } from '@/hooks/store/useClock';
-import { useEarliestDate } from '@/screens/cleaning/useEarliestDate';
+import { useEarliestDate } from '@/hooks/store/useEarliestDate';
 
 /** Returns `[selectedDate, selectDate]`. The selection returns to today when the day rolls over. */
 export function useSelectedDate() {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTaskStatuses } from '@/screens/cleaning/useTaskStatuses';
+import { useTaskStatuses } from '@/hooks/store/useTaskStatuses';
 
 /** Returns a function that opens the Cleaning tab on the list with the most urgent task. */
 export function useOpenCleaning() {

@@ -2,18 +2,20 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { createTestKitchen, OWNER_PIN } from '../../support/testKitchen.js';
 import { addDiaryEntry, openDiary } from '../support/diaryActions.js';
-import { TEST_NOW } from '../support/renderApp.jsx';
+import { renderApp, TEST_NOW } from '../support/renderApp.jsx';
 import {
   addCompletion,
   addTask,
   createKitchenWithChecks,
   createKitchenWithTask,
+  listTexts,
 } from '../support/routineActions.js';
 import {
   flushUpdates,
   pickDateTime,
   pressButton,
   pressKeys,
+  pressRole,
   resumeAppAt,
 } from '../support/userActions.js';
 
@@ -98,15 +100,52 @@ describe('the week strip', () => {
 describe('the calendar', () => {
   const createdAt = '2026-05-01T09:00:00.000Z';
 
-  test('loads a picked day that is not in memory', async () => {
+  function createKitchenWithOldNote() {
     const kitchen = createTestKitchen({ createdAt });
     const details = { description: 'Power cut' };
     addDiaryEntry(kitchen, 'note', { details, now: '2026-09-15T12:00:00.000Z' });
-    await openDiary({ kitchen });
+    return kitchen;
+  }
+
+  test('loads a picked day that is not in memory', async () => {
+    await openDiary({ kitchen: createKitchenWithOldNote() });
 
     await pickDateTime('Choose a date', '2026-09-15');
 
     expect(screen.getByText(/Power cut/)).toBeOnTheScreen();
+  });
+
+  describe('while older days are loading', () => {
+    async function openWithPendingRead() {
+      const { adapters } = await renderApp({ kitchen: createKitchenWithOldNote() });
+      jest.spyOn(adapters.storage, 'multiGet').mockReturnValue(new Promise(() => {}));
+      await pressRole('tab', 'Diary');
+    }
+
+    test("shows today's page", async () => {
+      await openWithPendingRead();
+
+      expect(screen.getByRole('heading', { name: 'Thursday 7 January' })).toBeOnTheScreen();
+    });
+
+    test("shows last week's page with its cleaning total pending", async () => {
+      await openWithPendingRead();
+
+      await pressButton('Previous week');
+
+      expect(listTexts(/^(Thursday 31 December|Loading)$/)).toEqual([
+        'Thursday 31 December',
+        'Loading',
+      ]);
+    });
+
+    test('hides the page of a day that is not in memory', async () => {
+      await openWithPendingRead();
+
+      await pickDateTime('Choose a date', '2026-09-15');
+
+      expect(screen.queryByRole('heading', { name: 'Tuesday 15 September' })).toBeNull();
+    });
   });
 
   test('stops at the archive limit', async () => {
