@@ -6,9 +6,9 @@ import {
   addTask,
   CHECK_LABELS,
   failNextStorageWrite,
-  navigateFromHome,
   openChecks,
   pressCheckboxes,
+  pressChecksRow,
 } from '../support/routineActions.js';
 import {
   advanceTime,
@@ -200,7 +200,7 @@ describe('the draft', () => {
 
     await resumeAppAt('2027-01-07T11:00:00.000Z');
     await pressKeys('5678');
-    await navigateFromHome('Checks', { phase: 'opening' });
+    await pressChecksRow('opening');
 
     expect(countCheckedItems()).toBe(2);
   });
@@ -210,7 +210,7 @@ describe('the draft', () => {
 
     await launchApp();
     await pressKeys(OWNER_PIN);
-    await navigateFromHome('Checks', { phase: 'opening' });
+    await pressChecksRow('opening');
 
     expect(countCheckedItems()).toBe(2);
   });

@@ -1,18 +1,10 @@
 import { DEFAULT_INTERVAL_DAYS } from '@apronlog/domain';
-import { act, screen } from '@testing-library/react-native';
-import { HomeScreen } from '@/screens/home/HomeScreen';
+import { screen } from '@testing-library/react-native';
 import { createTestKitchen } from '../../support/testKitchen.js';
 import { renderApp } from './renderApp.jsx';
-import { flushUpdates, pressRole } from './userActions.js';
+import { pressButton, pressRole } from './userActions.js';
 
 export const CHECK_LABELS = ['Fridges working', 'Hot water', 'No pests'];
-
-/** Navigates as a Home tile does, so that a test does not depend on the tile's wording. */
-export async function navigateFromHome(routeName, params) {
-  const { navigation } = screen.UNSAFE_getByType(HomeScreen).props;
-  act(() => navigation.navigate(routeName, params));
-  await flushUpdates();
-}
 
 /** By default the task is first due on the test's current date. */
 export function addTask(kitchen, { frequency = 'daily', ...fields } = {}) {
@@ -51,13 +43,18 @@ export function createKitchenWithChecks(phase = 'opening') {
   return kitchen;
 }
 
+/** Presses the row of `phase` on Home. */
+export function pressChecksRow(phase) {
+  return pressButton(phase === 'opening' ? 'Opening checks' : 'Closing checks');
+}
+
 export async function openChecks({
   phase = 'opening',
   kitchen = createKitchenWithChecks(phase),
   ...options
 } = {}) {
   const app = await renderApp({ kitchen, ...options });
-  await navigateFromHome('Checks', { phase });
+  await pressChecksRow(phase);
   return app;
 }
 
