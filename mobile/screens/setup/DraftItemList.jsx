@@ -12,6 +12,7 @@ import { useKindDescription } from '@/components/kitchen/EquipmentKindField';
 import { NavigationRow } from '@/components/rows/NavigationRow';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { EQUIPMENT_ICONS } from '@/constants/icons';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormatters } from '@/hooks/useFormatters';
 import { DraftItemSheet } from '@/screens/setup/DraftItemSheet';
@@ -37,13 +38,14 @@ export function DraftItemList({ listName, items, draft, updateDraft }) {
     setEditedItem(null);
   }
 
-  function removeItem(item) {
+  // The next row moves under the second tap of a double tap, and Undo restores only one item.
+  const removeItem = useDoubleTapGuard((item) => {
     updateDraft((current) => removeDraftItem(current, listName, item.key));
     showMessage(t('setup.removed', { name: formatText(item, 'name') }), {
       label: t('common.undo'),
       onPress: () => updateDraft((current) => restoreDraftItem(current, listName, item.key)),
     });
-  }
+  });
 
   function renderRow(item) {
     const name = formatText(item, 'name');

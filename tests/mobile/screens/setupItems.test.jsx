@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/useDoubleTapGuard';
 import { advanceSetup, openSetupStep } from '../support/setupActions.js';
-import { flushUpdates, pressButton, pressRole, typeText } from '../support/userActions.js';
+import { advanceTime, pressButton, pressRole, typeText } from '../support/userActions.js';
 
 function getRemoveButtons() {
   return screen.queryAllByRole('button', { name: /^Remove / });
@@ -11,7 +12,7 @@ async function removeEachItem() {
   const buttons = getRemoveButtons();
   for (const button of buttons) {
     fireEvent.press(button);
-    await flushUpdates();
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
   }
   return buttons.length;
 }
@@ -64,6 +65,15 @@ describe('editing', () => {
     await pressButton('Undo');
 
     expect(screen.getByText('Salad fridge')).toBeOnTheScreen();
+  });
+
+  test('keeps the next item on a double tap on Remove', async () => {
+    await openSetupStep('equipment');
+
+    await pressButton('Remove Salad fridge');
+    await pressButton('Remove Freezer');
+
+    expect(screen.getByText('Freezer')).toBeOnTheScreen();
   });
 
   test('saves the list as it was edited', async () => {
