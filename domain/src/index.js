@@ -6,6 +6,7 @@ export * from './documents.js';
 export * from './files.js';
 export * from './flags.js';
 export * from './html.js';
+export * from './integers.js';
 export * from './kitchen.js';
 export * from './logEntries.js';
 export * from './percentage.js';

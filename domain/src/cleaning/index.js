@@ -1,6 +1,6 @@
 export { getCleaningTaskHistory, getCleaningWeekGrid } from './history.js';
 export { getStaffInitials } from './initials.js';
-export { DEFAULT_INTERVAL_DAYS, parseIntervalDays } from './intervals.js';
+export { DEFAULT_INTERVAL_DAYS } from './intervals.js';
 export { getCleaningStatus } from './status.js';
 export { getCleaningDayProgress, getCleaningSummary } from './summary.js';
 export { getCleaningTaskStatuses } from './taskStatuses.js';

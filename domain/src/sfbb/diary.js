@@ -10,7 +10,7 @@ import { listOpenDays } from './openDays.js';
 import { getDaySignoff } from './signoffs.js';
 
 /** True from the day of Setup to today. A closed day can take entries, such as a deep clean. */
-export function canWriteDiary(recordSet, businessDate, now) {
+function canWriteDiary(recordSet, businessDate, now) {
   return (
     businessDate <= getBusinessDate(now, getKitchen(recordSet)) &&
     getKitchenOnDate(recordSet, businessDate) !== null
@@ -57,7 +57,6 @@ export function getDiaryDay(recordSet, businessDate, now) {
   const canWrite = canWriteDiary(recordSet, businessDate, now);
   const isOpen = isKitchenOpen(recordSet, businessDate);
   const period = { fromDate: businessDate, toDate: businessDate };
-  const { signature: signatures, ...entriesByType } = getDiaryEntriesByType(recordSet, period);
   return {
     businessDate,
     status: getDiaryDayStatus(recordSet, businessDate, now),
@@ -71,8 +70,7 @@ export function getDiaryDay(recordSet, businessDate, now) {
     temperatures: canWrite ? getTemperatureDayProgress(recordSet, businessDate, now) : null,
     cleaning: canWrite ? getCleaningDayProgress(recordSet, businessDate) : null,
     flags: getDayFlags(recordSet, businessDate, now),
-    entriesByType,
-    signatures,
+    signatures: getDiaryEntriesByType(recordSet, period).signature,
   };
 }
 

@@ -1,10 +1,4 @@
-export {
-  canWriteDiary,
-  getDiaryDay,
-  getDiaryDayStatus,
-  getDiarySummary,
-  isDiaryEntryLate,
-} from './diary.js';
+export { getDiaryDay, getDiaryDayStatus, getDiarySummary, isDiaryEntryLate } from './diary.js';
 export * from './dayFindings.js';
 export * from './dueTimes.js';
 export * from './nextUp.js';

@@ -5,7 +5,7 @@ import {
   getBilingualText,
   getNextSortIndex,
   MAX_INTERVAL_DAYS,
-  parseIntervalDays,
+  parsePositiveInteger,
   TEXT_LIMITS,
 } from '@apronlog/domain';
 import { useTranslation } from 'react-i18next';
@@ -18,8 +18,7 @@ const OPTIONAL_NOTE_LIMITS = { minLength: 0, maxLength: TEXT_LIMITS.note };
 
 /** Edits `task`, or creates one when `task` is undefined. */
 export function useCleaningTaskForm({ task, initialName, initialFrequency, onSaved }) {
-  const { t, i18n } = useTranslation();
-  const { language } = i18n;
+  const { language } = useTranslation().i18n;
   const recordWriter = useRecordWriter();
   const businessDate = useBusinessDate();
   const tasks = useRecords('cleaningTasks');
@@ -44,16 +43,14 @@ export function useCleaningTaskForm({ task, initialName, initialFrequency, onSav
       name: getBilingualTextError(name, language, { maxLength: TEXT_LIMITS.name }),
       method: getBilingualTextError(method, language, OPTIONAL_NOTE_LIMITS),
       precautions: getBilingualTextError(precautions, language, OPTIONAL_NOTE_LIMITS),
-      intervalText:
-        parseIntervalDays(intervalText).error &&
-        t('cleaning.fields.intervalError', { maximum: MAX_INTERVAL_DAYS }),
+      intervalText: parsePositiveInteger(intervalText, MAX_INTERVAL_DAYS).error,
     }),
     async onSubmit({ frequency, intervalText, firstDueDate, ...texts }) {
       await recordWriter.saveRecord('cleaningTasks', task, {
         ...buildBilingualFields(texts, language),
         frequency,
         firstDueDate,
-        intervalDays: parseIntervalDays(intervalText).intervalDays,
+        intervalDays: parsePositiveInteger(intervalText, MAX_INTERVAL_DAYS).value,
         safeMethodKey: initialTask.safeMethodKey,
         sortIndex: frequency === task?.frequency ? task.sortIndex : getNextSortIndex(tasks),
       });

@@ -1,16 +1,11 @@
-import {
-  buildClosureWrites,
-  getArchiveStartDate,
-  getClosureError,
-  getTextError,
-  TEXT_LIMITS,
-} from '@apronlog/domain';
+import { buildClosureWrites, getClosureError, getTextError, TEXT_LIMITS } from '@apronlog/domain';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 import { DateTimeField } from '@/components/inputs/DateTimeField';
 import { TextField } from '@/components/inputs/TextField';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { useBusinessDate } from '@/hooks/store/useClock';
+import { useEarliestDate } from '@/hooks/store/useEarliestDate';
 import { useRecordSet, useRecordWriter } from '@/hooks/store/useRecords';
 import { useForm } from '@/hooks/useForm';
 
@@ -19,6 +14,7 @@ export function ClosureFormScreen({ navigation }) {
   const recordWriter = useRecordWriter();
   const recordSet = useRecordSet();
   const businessDate = useBusinessDate();
+  const earliestDate = useEarliestDate();
 
   const form = useForm({
     initialValues: { fromDate: businessDate, toDate: businessDate, reason: '' },
@@ -50,7 +46,7 @@ export function ClosureFormScreen({ navigation }) {
     >
       <DateTimeField
         label={t('kitchen.closures.fromDate')}
-        minimumDate={getArchiveStartDate(businessDate)}
+        minimumDate={earliestDate}
         value={fromDate}
         onChange={changeFromDate}
       />

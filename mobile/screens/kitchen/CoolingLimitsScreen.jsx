@@ -1,4 +1,4 @@
-import { MINUTES_PER_DAY, parseTemperature } from '@apronlog/domain';
+import { MINUTES_PER_DAY, parsePositiveInteger, parseTemperature } from '@apronlog/domain';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 import { getTemperatureError, TemperatureField } from '@/components/inputs/TemperatureField';
@@ -9,10 +9,6 @@ import { useRecordWriter } from '@/hooks/store/useRecords';
 import { useForm } from '@/hooks/useForm';
 import { formatTemperatureValue } from '@/i18n/formatters';
 import { useKitchenSnapshot } from '@/screens/kitchen/useKitchenSnapshot';
-
-function isValidMinuteCount(text) {
-  return /^\d+$/.test(text.trim()) && Number(text) >= 1 && Number(text) <= MINUTES_PER_DAY;
-}
 
 export function CoolingLimitsScreen({ navigation }) {
   const { t, i18n } = useTranslation();
@@ -26,14 +22,12 @@ export function CoolingLimitsScreen({ navigation }) {
     },
     getErrors: ({ temperature, minutes }) => ({
       temperature: getTemperatureError(temperature),
-      minutes: isValidMinuteCount(minutes)
-        ? null
-        : t('kitchen.cooling.invalidMinutes', { max: MINUTES_PER_DAY }),
+      minutes: parsePositiveInteger(minutes, MINUTES_PER_DAY).error,
     }),
     async onSubmit({ temperature, minutes }) {
       await recordWriter.updateRecord(kitchen, {
         coolingLimitC: parseTemperature(temperature).valueC,
-        coolingLimitMinutes: Number(minutes),
+        coolingLimitMinutes: parsePositiveInteger(minutes, MINUTES_PER_DAY).value,
       });
       navigation.goBack();
     },

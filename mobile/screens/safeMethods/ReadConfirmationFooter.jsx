@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/buttons/ActionButton';
 import { Notice } from '@/components/common/Notice';
+import { ReadOnlyNotice } from '@/components/common/ReadOnlyNotice';
 import { usePlan } from '@/hooks/store/usePlan';
 import { useRecordSet, useRecordWriter } from '@/hooks/store/useRecords';
 import { useAdapters } from '@/hooks/store/useServices';
@@ -42,8 +43,7 @@ export function ReadConfirmationFooter({ method, confirmation }) {
   const { canWrite } = usePlan().features;
   const { formatText, formatTimestamp } = useFormatters();
 
-  if (!confirmation && !canWrite)
-    return <Notice tone="neutral" message={t('safeMethods.readOnly')} />;
+  if (!confirmation && !canWrite) return <ReadOnlyNotice />;
   if (!confirmation) return <ConfirmButton key={method.version} method={method} />;
 
   const nextMethod = getNextUnreadMethod(recordSet, confirmation.staffId, method.id);

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import {
-  canWriteDiary,
   getDiaryDay,
   getDiaryDayStatus,
   getDiarySummary,
@@ -62,17 +61,17 @@ describe('getDiaryDayStatus', () => {
   });
 });
 
-describe('canWriteDiary', () => {
+describe('canWrite of getDiaryDay', () => {
   for (const [businessDate, status, expectedCanWrite] of DAY_CASES) {
     it(`returns ${expectedCanWrite} for status ${status}`, () => {
       const { recordSet } = createDiaryKitchen();
-      assert.equal(canWriteDiary(recordSet, businessDate, NOW), expectedCanWrite);
+      assert.equal(getDiaryDay(recordSet, businessDate, NOW).canWrite, expectedCanWrite);
     });
   }
 
   it('refuses the calendar date before its business day starts', () => {
     const { recordSet } = createDiaryKitchen();
-    assert.equal(canWriteDiary(recordSet, '2027-01-05', getJanuaryTime(5, '00:40')), false);
+    assert.equal(getDiaryDay(recordSet, '2027-01-05', getJanuaryTime(5, '00:40')).canWrite, false);
   });
 });
 
@@ -92,14 +91,6 @@ describe('getDiaryDay', () => {
     kitchen.createRecord('cleaningCompletions', { taskId: task.id });
     const { temperatures, cleaning, flags } = getDiaryDay(kitchen.recordSet, '2027-01-05', NOW);
     assert.deepEqual([temperatures.readingCount, cleaning.doneCount, flags.length], [1, 1, 1]);
-  });
-
-  it('groups entries by type', () => {
-    const kitchen = createTestKitchen();
-    addDiaryEntry(kitchen, 'note', { description: 'New supplier' }, NOW);
-    const extraCheck = addDiaryEntry(kitchen, 'extra_check', { checkType: 'pests' }, NOW);
-    const { entriesByType } = getDiaryDay(kitchen.recordSet, '2027-01-05', NOW);
-    assert.deepEqual(entriesByType.extra_check, [{ ...extraCheck, isLate: false }]);
   });
 
   it('marks a signature as late from the start of the next business day', () => {
@@ -132,6 +123,14 @@ describe('getDiaryDay', () => {
 
 describe('getDiarySummary', () => {
   const period = { fromDate: '2026-12-28', toDate: '2027-01-08', now: NOW };
+
+  it('groups entries by type', () => {
+    const kitchen = createTestKitchen();
+    addDiaryEntry(kitchen, 'note', { description: 'New supplier' }, NOW);
+    const extraCheck = addDiaryEntry(kitchen, 'extra_check', { checkType: 'pests' }, NOW);
+    const { entriesByType } = getDiarySummary(kitchen.recordSet, period);
+    assert.deepEqual(entriesByType.extra_check, [{ ...extraCheck, isLate: false }]);
+  });
 
   it('counts the open days that have ended', () => {
     const kitchen = createDiaryKitchen();
