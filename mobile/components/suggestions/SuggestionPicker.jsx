@@ -77,6 +77,11 @@ export function SuggestionPicker({
     addSuggestion(suggestion, { equipmentKeys: isStored ? [] : [suggestion.presetKey], taskKeys });
   }
 
+  function openCustomForm() {
+    hideMessage();
+    onAddCustom({ name: query.trim(), ...(isTaskList && { frequency: group }) });
+  }
+
   function getGroupLabel(value) {
     return t(`${GROUP_LABEL_KEYS[listName]}.${value}`);
   }
@@ -117,7 +122,7 @@ export function SuggestionPicker({
         variant="outlined"
         icon="pencil-outline"
         label={t('setup.picker.addCustom')}
-        onPress={() => onAddCustom({ name: query.trim(), ...(isTaskList && { frequency: group }) })}
+        onPress={openCustomForm}
       />
       {!isSearching && (
         <SegmentedTabs

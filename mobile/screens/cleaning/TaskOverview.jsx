@@ -15,7 +15,7 @@ function getBadgeProps(t, { status = 'archived', daysLate = 0 } = {}) {
     done: { tone: 'success', icon: 'check', label: t('cleaning.task.doneToday') },
     overdue: { tone: 'error', label: t('cleaning.daysOverdue', { count: daysLate }) },
     due: { tone: 'primary', label: t('cleaning.groups.due') },
-    upcoming: { label: t('cleaning.groups.upcoming') },
+    upcoming: { label: t('cleaning.week.states.upcoming') },
     archived: { icon: 'trash-can-outline', label: t('cleaning.task.deleted') },
   }[status];
 }

@@ -27,7 +27,7 @@ export function EquipmentScreen({ navigation }) {
   };
 
   function getRowProps(item) {
-    const routeName = !item.archived ? 'EquipmentForm' : 'EquipmentDetail';
+    const routeName = item.archived ? 'EquipmentDetail' : 'EquipmentForm';
     return {
       icon: EQUIPMENT_ICONS[item.kind],
       tone: item.archived ? 'neutral' : 'primary',
@@ -49,7 +49,9 @@ export function EquipmentScreen({ navigation }) {
       )}
       {!isEmpty && (
         <>
-          <AppText color="secondaryText">{t('equipment.orderHint')}</AppText>
+          <AppText variant="caption" color="secondaryText">
+            {t('equipment.orderHint')}
+          </AppText>
           <SortableRecordList records={currentItems} getRowProps={getRowProps} />
         </>
       )}
