@@ -39,12 +39,24 @@ function getValueBreach(record, logType) {
   return { logType, raisedAt: record.meta.timestamp, isCurrent: isFailure(record) };
 }
 
+/** Finds a deadline that had passed when the unfinished `entry` was changed or voided. */
+function findReplacedDeadline(entry, completion) {
+  const history = getRecordHistory(entry);
+  for (const [index, change] of history.slice(1).entries()) {
+    const { details, voided } = history[index].payload;
+    const deadline = getCoolingDeadline(details);
+    const wasUnfinished = !completion || completion.createdAt > change.createdAt;
+    if (!voided && wasUnfinished && change.createdAt > deadline) return deadline;
+  }
+  return null;
+}
+
 function getCoolingBreach(recordSet, entry, now) {
   const deadline = getCoolingDeadline(entry.details);
   const completion = getCoolingCompletion(recordSet, entry);
-  // The time limit of a voided entry stops running at its last change.
-  const judgedAt = entry.voided ? getRecordHistory(entry).at(-1).createdAt : now;
-  const isCurrent = completion ? isCoolingFailed(entry.details, completion) : judgedAt > deadline;
+  const isOverdue = !entry.voided && now > deadline;
+  const isCurrent = completion ? isCoolingFailed(entry.details, completion) : isOverdue;
+  const replacedDeadline = findReplacedDeadline(entry, completion);
 
   const failedCompletion = getAllLinkedRecords(recordSet, 'coolingCompletions', entry).find(
     (candidate) =>
@@ -54,9 +66,9 @@ function getCoolingBreach(recordSet, entry, now) {
   );
   // An action shows that the time limit raised a flag, even if an earlier end was entered later.
   const hasAction = getLinkedRecords(recordSet, 'correctiveActions', entry).length > 0;
-  if (!isCurrent && !failedCompletion && !hasAction) return null;
+  if (!isCurrent && !failedCompletion && !hasAction && !replacedDeadline) return null;
 
-  const endedAt = failedCompletion?.endedAt ?? deadline;
+  const endedAt = failedCompletion?.endedAt ?? replacedDeadline ?? deadline;
   return { logType: 'cooling', raisedAt: endedAt < deadline ? endedAt : deadline, isCurrent };
 }
 

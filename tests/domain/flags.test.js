@@ -158,6 +158,20 @@ describe('flags of a cooling that started at 23:00', () => {
     assert.equal(getState(kitchen, entry), 'unflagged');
   });
 
+  it('is withdrawn when it is voided after its time limit', () => {
+    const { kitchen, entry } = createCooling();
+    kitchen.correctRecord(entry, { voided: true }, { now: getJanuaryTime(5, '00:45') });
+    assert.equal(getState(kitchen, entry), 'withdrawn');
+  });
+
+  it('is withdrawn when its start is moved later after its time limit', () => {
+    const { kitchen, entry } = createCooling();
+    const now = getJanuaryTime(5, '00:45');
+    const details = { ...entry.details, startedAt: getJanuaryTime(4, '23:50') };
+    kitchen.correctRecord(entry, { details }, { now });
+    assert.equal(getState(kitchen, entry, now), 'withdrawn');
+  });
+
   it('is withdrawn when the failed end temperature is corrected', () => {
     const { kitchen, entry } = createCooling();
     const completion = finishCooling(kitchen, entry, {
