@@ -21,7 +21,7 @@ export function isTemperatureInRange(kind, valueC) {
 }
 
 /** Returns typed or pasted `text` with ASCII minus signs and spaces, and no invisible characters. */
-function normalizeTemperatureText(text) {
+export function normalizeTemperatureText(text) {
   return text.replace(FORMAT_CHARACTERS, '').replace(MINUS_SIGNS, '-').replace(/\s+/g, ' ').trim();
 }
 

@@ -1,7 +1,6 @@
 import { MIN_PASSWORD_LENGTH } from '@apronlog/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native-paper';
 import { TextField } from '@/components/inputs/TextField';
 
 /** With `isNew` it states the length rule, and a password manager offers to generate one. */
@@ -17,14 +16,11 @@ export function PasswordField({ isNew = false, ...fieldProps }) {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="done"
-      right={
-        <TextInput.Icon
-          icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
-          accessibilityLabel={t(isVisible ? 'account.hidePassword' : 'account.showPassword')}
-          forceTextInputFocus={false}
-          onPress={() => setIsVisible(!isVisible)}
-        />
-      }
+      action={{
+        icon: isVisible ? 'eye-off-outline' : 'eye-outline',
+        label: t(isVisible ? 'account.hidePassword' : 'account.showPassword'),
+        onPress: () => setIsVisible(!isVisible),
+      }}
       {...fieldProps}
     />
   );

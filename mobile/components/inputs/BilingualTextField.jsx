@@ -1,6 +1,5 @@
 import { getOtherLanguage, getTextError } from '@apronlog/domain';
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native-paper';
 import { FieldFrame } from '@/components/inputs/FieldFrame';
 import { TextField } from '@/components/inputs/TextField';
 
@@ -44,14 +43,11 @@ export function BilingualTextField({
       {value[otherLanguage] !== undefined && (
         <TextField
           label={t('common.otherLanguageLabel', { label })}
-          right={
-            <TextInput.Icon
-              icon="close"
-              forceTextInputFocus={false}
-              accessibilityLabel={t('common.removeOtherLanguage', { label })}
-              onPress={() => onChange({ [language]: value[language] })}
-            />
-          }
+          action={{
+            icon: 'close',
+            label: t('common.removeOtherLanguage', { label }),
+            onPress: () => onChange({ [language]: value[language] }),
+          }}
           {...getLanguageProps(otherLanguage)}
         />
       )}

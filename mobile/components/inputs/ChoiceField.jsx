@@ -20,7 +20,12 @@ export function ChoiceChip({ label, role = 'radio', isSelected, onPress }) {
       style={[styles.chip, chipColors]}
     >
       {isSelected && <Icon name="check" size="sm" color="primary" />}
-      <AppText variant="control" color={isSelected ? 'primary' : 'text'} style={styles.label}>
+      <AppText
+        variant="control"
+        align="center"
+        color={isSelected ? 'primary' : 'text'}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

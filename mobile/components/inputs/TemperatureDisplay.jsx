@@ -1,4 +1,4 @@
-import { parseTemperature } from '@apronlog/domain';
+import { normalizeTemperatureText, parseTemperature } from '@apronlog/domain';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, TextInput, View } from 'react-native';
@@ -7,8 +7,10 @@ import { AppText } from '@/components/common/AppText';
 import { TEXT_STYLES, TOUCH_TARGET_SIZE } from '@/constants/sizes';
 import { useColors } from '@/hooks/useColors';
 
-// A typed or pasted sign replaces the minus sign that a freezer's value starts with.
-const REPLACED_SIGN = /^−\s*(?=[-+\u2010-\u2015−])/;
+/** A typed or pasted sign replaces the minus sign that a freezer's value starts with. */
+function removeReplacedSign(text) {
+  return /^- ?[+-]/.test(normalizeTemperatureText(text)) ? text.slice(1).trimStart() : text;
+}
 
 /**
  * The large readout above a `TemperatureKeypad`. An invisible input covers it and takes a hardware
@@ -46,7 +48,7 @@ export function TemperatureDisplay({ value, onChange, onSubmit, color = 'text', 
           ref={inputRef}
           accessibilityLabel={t('common.keypad.temperature')}
           value={value}
-          onChangeText={(text) => onChange(text.replace(REPLACED_SIGN, ''))}
+          onChangeText={(text) => onChange(removeReplacedSign(text))}
           onSubmitEditing={() => onSubmit()}
           submitBehavior="submit"
           showSoftInputOnFocus={false}

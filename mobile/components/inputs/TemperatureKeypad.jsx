@@ -1,3 +1,4 @@
+import { normalizeTemperatureText } from '@apronlog/domain';
 import { memo, useCallback, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keypad } from '@/components/inputs/Keypad';
@@ -8,8 +9,9 @@ const MAX_TYPED_LENGTH = 6;
 const SEPARATOR = /[.,]/;
 
 function toggleSign(text) {
-  const unsignedText = text.replace(/^\s*[+−-]/, '');
-  return /^\s*[−-]/.test(text) ? unsignedText : MINUS_SIGN + unsignedText;
+  const normalizedText = normalizeTemperatureText(text);
+  const unsignedText = normalizedText.replace(/^[+-]/, '');
+  return normalizedText.startsWith('-') ? unsignedText : MINUS_SIGN + unsignedText;
 }
 
 function applyKey(text, key) {

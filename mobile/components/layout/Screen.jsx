@@ -66,7 +66,11 @@ export function Screen({
           ) : (
             <View style={[styles.fill, styles.bounded, contentStyle]}>{children}</View>
           )}
-          {addAction && <AddButton {...addAction} />}
+          {addAction && (
+            <View style={[styles.bounded, styles.addButtonLayer]}>
+              <AddButton {...addAction} />
+            </View>
+          )}
         </View>
         {footer && <View style={[styles.bounded, styles.footer]}>{footer}</View>}
       </View>
@@ -79,6 +83,7 @@ const styles = StyleSheet.create({
   bounded: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   headerBar: { borderBottomWidth: 1 },
   header: { minHeight: CONTROL_HEIGHT, justifyContent: 'center', paddingHorizontal: SPACING.xs },
+  addButtonLayer: { position: 'absolute', height: '100%', pointerEvents: 'box-none' },
   addButtonClearance: { paddingBottom: CONTROL_HEIGHT + 2 * SPACING.lg },
   footer: {
     gap: SPACING.sm,
