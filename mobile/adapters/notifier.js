@@ -13,15 +13,15 @@ const FOREGROUND_BEHAVIOR = {
   shouldSetBadge: false,
 };
 
-function cancel(id) {
+function cancelNotification(id) {
   return Notifications.cancelScheduledNotificationAsync(id);
 }
 
 /** Replaces the notification that has the same `id`. A `fireAt` in the past only cancels it. */
-async function schedule({ id, title, body, fireAt, data }) {
+async function scheduleNotification({ id, title, body, fireAt, data }) {
   const date = Date.parse(fireAt);
   if (date - Date.now() < MIN_LEAD_TIME_MS) {
-    await cancel(id);
+    await cancelNotification(id);
     return;
   }
   await Notifications.scheduleNotificationAsync({
@@ -78,8 +78,8 @@ function subscribeToTaps(listener) {
 export function createNotifier() {
   Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
   return {
-    schedule,
-    cancel,
+    schedule: scheduleNotification,
+    cancel: cancelNotification,
     registerDevice,
     getPermissionStatus,
     getScheduledIds,

@@ -7,13 +7,14 @@ function capitalizeLetter(letter, language) {
 
 /** `suffixes` are the candidates for a second letter, best first: the surname's, then the name's. */
 function parseName({ id, name }, language) {
-  const words = name
+  const nameParts = name
     .normalize('NFC')
     .trim()
     .split(/\s+/)
     .map((word) => [...word]);
-  const [firstLetter, ...otherLetters] = words.flat();
-  const surnameInitial = words.length > 1 ? capitalizeLetter(words.at(-1)[0], language) : null;
+  const [firstLetter, ...otherLetters] = nameParts.flat();
+  const surnameInitial =
+    nameParts.length > 1 ? capitalizeLetter(nameParts.at(-1)[0], language) : null;
   return {
     id,
     initial: capitalizeLetter(firstLetter, language),

@@ -32,7 +32,7 @@ async function openHaccp(kitchen = createKitchenWithReadings(), options = {}) {
 test('shows "No records" for each of the six starter control points', async () => {
   await openHaccp(createTestKitchen({ preset: 'takeaway' }));
 
-  expect(screen.getAllByText('No records')).toHaveLength(6);
+  expect(screen.getAllByText('No records in 4 weeks')).toHaveLength(6);
 });
 
 test.each([

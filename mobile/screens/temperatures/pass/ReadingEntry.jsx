@@ -64,7 +64,7 @@ export function ReadingEntry({
               onSubmit={submitReading}
               isActive={isActive && !isSaving}
             />
-            <View aria-live="polite" style={styles.status}>
+            <View collapsable={false} aria-live="polite" style={styles.status}>
               <ReadingStatus kind={equipment.kind} input={input} />
             </View>
           </View>
