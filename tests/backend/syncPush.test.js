@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, describe, test } from 'node:test';
-import { buildUpdateWrite, getWriteContent, MAX_BATCH_BYTES } from '@apronlog/domain';
+import {
+  buildCreateWrite,
+  buildUpdateWrite,
+  getWriteContent,
+  MAX_BATCH_BYTES,
+} from '@apronlog/domain';
 import { startTestServer } from '../support/testServer.js';
 import { assertError, getIds, getOutcomes, setUpKitchen } from './support/apiClient.js';
 
@@ -101,6 +106,26 @@ describe('a write between two valid ones', async () => {
     test(`is "${expectedOutcome}" when it ${description}`, async () => {
       const response = await api.pushBatch([buildReading(), write, buildReading()]);
       assert.deepEqual(getOutcomes(response), ['accepted', expectedOutcome, 'accepted']);
+    });
+  }
+});
+
+describe('a correction of a stored reading, alone in its batch,', () => {
+  for (const [changes, expectedOutcome] of [
+    [{ valueC: 9, inRange: false }, 'accepted'],
+    [{ valueC: 9, inRange: true }, 'in_range_mismatch'],
+  ]) {
+    test(`is "${expectedOutcome}" with changes ${JSON.stringify(changes)}`, async () => {
+      const { api, context, buildReading } = await setUpKitchen(server);
+      const readingWrite = buildReading();
+      await api.pushAllWrites([readingWrite]);
+      const correctionWrite = buildCreateWrite(context, 'corrections', {
+        targetTable: 'temperatureReadings',
+        targetId: readingWrite.payload.id,
+        changes,
+        reason: 'Misread',
+      });
+      assert.deepEqual(getOutcomes(await api.pushBatch([correctionWrite])), [expectedOutcome]);
     });
   }
 });

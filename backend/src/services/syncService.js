@@ -1,4 +1,4 @@
-import { evaluateBatch, parseBatch } from '@apronlog/domain';
+import { evaluateBatch, listMissingRecordIds, parseBatch } from '@apronlog/domain';
 import { StateConflictError } from '../errors/httpErrors.js';
 import * as writeRepository from '../repositories/writeRepository.js';
 import { enforceStaffLimit, getEntitlement } from './planService.js';
@@ -7,6 +7,15 @@ import { decodeCursor, encodeCursor, INITIAL_POSITION } from './syncCursor.js';
 
 const PAGE_LIMITS = { maxWriteCount: 2000, maxBytes: 1024 * 1024 };
 
+/** Returns the stored writes that `evaluateBatch` needs for `batch`, in sequence order. */
+async function findStoredWrites(client, kitchenId, batch) {
+  const storedWrites = await writeRepository.findRelatedWrites(client, kitchenId, batch);
+  const missingIds = listMissingRecordIds(batch, storedWrites);
+  if (missingIds.length === 0) return storedWrites;
+  const recordIds = [...batch.recordIds, ...missingIds];
+  return writeRepository.findRelatedWrites(client, kitchenId, { ...batch, recordIds });
+}
+
 /**
  * Stores the acceptable writes of a parsed `batch`, and returns one result per write, in order.
  * `client` holds the row lock of `kitchen`. That makes sequence order equal commit order, so a
@@ -14,7 +23,7 @@ const PAGE_LIMITS = { maxWriteCount: 2000, maxBytes: 1024 * 1024 };
  */
 export async function storeBatch(client, kitchen, batch) {
   const { id: kitchenId, ownerUserId } = kitchen;
-  const storedWrites = await writeRepository.findRelatedWrites(client, kitchenId, batch);
+  const storedWrites = await findStoredWrites(client, kitchenId, batch);
   const { results, newWrites } = evaluateBatch(batch, { kitchenId, ownerUserId, storedWrites });
   await writeRepository.appendWrites(client, kitchenId, newWrites);
   if (newWrites.some(({ table }) => table === 'staff')) await enforceStaffLimit(client, kitchen);

@@ -12,7 +12,7 @@ export function getWriteContent({ id, table, parentIds, staffId, createdAt, payl
 
 /**
  * Checks `writes` against the schemas. Returns a batch for `evaluateBatch`, whose `writeIds` and
- * `recordIds` select the stored writes that it needs.
+ * `recordIds` select the stored writes that it names.
  */
 export function parseBatch(writes) {
   const entries = writes.map((write) => ({ write, error: getWriteSchemaError(write) }));
@@ -22,6 +22,18 @@ export function parseBatch(writes) {
     writeIds: validWrites.map((write) => write.id),
     recordIds: [...new Set(validWrites.flatMap(getReferencedRecordIds))],
   };
+}
+
+/**
+ * Lists the records that `batch` also needs, given the `storedWrites` that it selected. A correction
+ * names a reading, and only that reading names the equipment whose limit applies.
+ */
+export function listMissingRecordIds(batch, storedWrites) {
+  const selectedIds = new Set(batch.recordIds);
+  const equipmentIds = storedWrites
+    .filter(({ table }) => table === 'temperatureReadings')
+    .map(({ payload }) => payload.equipmentId);
+  return [...new Set(equipmentIds)].filter((id) => !selectedIds.has(id));
 }
 
 function getRecordKey(table, recordId) {

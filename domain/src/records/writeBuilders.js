@@ -59,7 +59,6 @@ export function buildCorrectionWrite(context, record, changes, reasonFields) {
   return buildCreateWrite(context, 'corrections', {
     targetTable: record.meta.table,
     targetId: record.id,
-    targetEquipmentId: record.equipmentId ?? null,
     businessDate: record.businessDate,
     changes,
     ...reasonFields,

@@ -113,11 +113,9 @@ export function getWriteRuleError(write, context) {
   );
 }
 
-/** Lists the ids of the records whose versions `getWriteRuleError` reads for `write`. */
+/** Lists the record ids in `write` whose versions `getWriteRuleError` reads. */
 export function getReferencedRecordIds({ table, staffId, payload }) {
   if (table === 'temperatureReadings') return [payload.id, staffId, payload.equipmentId];
-  if (table === 'corrections') {
-    return [payload.id, staffId, payload.targetId, payload.targetEquipmentId].filter(Boolean);
-  }
+  if (table === 'corrections') return [payload.id, staffId, payload.targetId];
   return [payload.id, staffId];
 }

@@ -134,8 +134,6 @@ const keysByTable = {
   corrections: {
     targetTable: fields.createEnum(DAILY_LOG_TABLES).invalid('corrections').required(),
     targetId: fields.uuid.required(),
-    // Lets the server load the equipment whose limit judges a corrected `valueC`.
-    targetEquipmentId: fields.uuid.allow(null),
     changes: Joi.object().min(1).and('valueC', 'inRange').required(),
     reason: fields.requiredNote,
     translations: fields.translations,

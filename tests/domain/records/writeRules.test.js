@@ -7,6 +7,7 @@ import {
   buildReadingFields,
   buildUpdateWrite,
   evaluateBatch,
+  listMissingRecordIds,
   parseBatch,
 } from '@apronlog/domain';
 import { createTestKitchen } from '../../support/testKitchen.js';
@@ -21,9 +22,12 @@ const VALUE_CHANGES = { valueC: 4, inRange: true };
 /** Evaluates `writes` as the server does: against only the stored writes that the batch selects. */
 function evaluateWrites({ kitchenId, ownerUserId, writes: allWrites }, writes) {
   const batch = parseBatch(writes);
-  const storedWrites = allWrites.filter(
-    ({ id, payload }) => batch.writeIds.includes(id) || batch.recordIds.includes(payload.id),
-  );
+  const selectWrites = (recordIds) =>
+    allWrites.filter(
+      ({ id, payload }) => batch.writeIds.includes(id) || recordIds.includes(payload.id),
+    );
+  const missingIds = listMissingRecordIds(batch, selectWrites(batch.recordIds));
+  const storedWrites = selectWrites([...batch.recordIds, ...missingIds]);
   return evaluateBatch(batch, { kitchenId, ownerUserId, storedWrites });
 }
 
