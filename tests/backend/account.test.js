@@ -5,10 +5,13 @@ import {
   assertError,
   createApiClient,
   createPdf,
+  redeemLink,
   refreshSession,
+  requestSignInMail,
   setUpKitchen,
   signInWithLink,
   signInWithPassword,
+  submitConfirmation,
 } from './support/apiClient.js';
 import { dumpTables } from './support/dumpTables.js';
 
@@ -20,6 +23,7 @@ after(server.stop);
 describe('PUT /account/password', async () => {
   const account = await registerAccount(server);
   const { body: otherSession } = await signInWithPassword(server, account);
+  const signInMail = await requestSignInMail(server, account);
   const { body: newSession } = await createApiClient(server, account).changePassword(NEW_PASSWORD);
 
   test('makes the new password work', async () => {
@@ -37,6 +41,15 @@ describe('PUT /account/password', async () => {
 
   test("revokes another device's access token", async () => {
     assertError(await createApiClient(server, otherSession).pullPage(), 401, 'invalid_token');
+  });
+
+  test('revokes an unused sign-in link', async () => {
+    assertError(await redeemLink(server, signInMail), 401, 'invalid_link');
+  });
+
+  test('keeps the confirmation link', async () => {
+    const response = await submitConfirmation(server, { ...account, password: NEW_PASSWORD });
+    assert.equal(response.status, 200);
   });
 
   test('returns a session for the same kitchen', async () => {

@@ -1,5 +1,6 @@
 const FROM_VALID_LINK = `
   FROM magic_links WHERE token_hash = $1 AND purpose = $2 AND expires_at > now()`;
+const FROM_USER_LINKS = 'FROM magic_links WHERE email = (SELECT email FROM users WHERE id = $1)';
 
 export async function insertLink(database, { tokenHash, purpose, email, lifetimeMinutes }) {
   await database.query(
@@ -22,10 +23,11 @@ export async function consumeLink(database, purpose, tokenHash) {
 }
 
 export async function deleteUserLinks(database, userId) {
-  await database.query(
-    'DELETE FROM magic_links WHERE email = (SELECT email FROM users WHERE id = $1)',
-    [userId],
-  );
+  await database.query(`DELETE ${FROM_USER_LINKS}`, [userId]);
+}
+
+export async function deleteUserSignInLinks(database, userId) {
+  await database.query(`DELETE ${FROM_USER_LINKS} AND purpose = 'sign-in'`, [userId]);
 }
 
 export async function deleteExpiredLinks(database) {

@@ -22,11 +22,12 @@ export async function confirmEmail(pool, account, password) {
   return true;
 }
 
-/** Revokes every session, `session` included, and returns the login body of a new one. */
+/** Revokes every sign-in link and session, `session` included, and returns a new login body. */
 export async function changePassword({ pool, jwtKey }, session, password) {
   const { userId } = session;
   const passwordHash = await hashPassword(password);
   return runInKitchenTransaction(pool, session, async (client) => {
+    await magicLinkRepository.deleteUserSignInLinks(client, userId);
     const tokenVersion = await accountRepository.replaceCredentials(client, userId, passwordHash);
     return startSession(client, jwtKey, { ...session, tokenVersion });
   });
