@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import request from 'supertest';
-import { registerAccount, startTestServer } from '../support/testServer.js';
+import { createUniqueEmail, registerAccount, startTestServer } from '../support/testServer.js';
 import {
   assertError,
   createApiClient,
@@ -99,7 +99,19 @@ describe('a sign-in link for a never-confirmed account', async () => {
   });
 });
 
+test('the page of a sign-in link that predates the registration has the warning', async () => {
+  const email = createUniqueEmail();
+  const { link } = await requestSignInMail(server, { email });
+  await registerAccount(server, { email });
+  assert.match(await (await fetch(link)).text(), REVOCATION_WARNING);
+});
+
 describe('a sign-in link for a confirmed account', () => {
+  test('opens a page without the warning', async () => {
+    const { link } = await requestSignInMail(server, await registerConfirmedAccount());
+    assert.doesNotMatch(await (await fetch(link)).text(), REVOCATION_WARNING);
+  });
+
   test('comes without the warning', async () => {
     const mail = await requestSignInMail(server, await registerConfirmedAccount());
     assert.doesNotMatch(mail.text, REVOCATION_WARNING);

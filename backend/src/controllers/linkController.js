@@ -7,13 +7,13 @@ import {
   renderSignInPage,
 } from '../views/linkPages.js';
 
-export function createLinkController({ pool, appUrl }) {
+export function createLinkController({ pool }) {
   return {
     async showSignInPage(request, response) {
       const { token, language } = response.locals.input;
-      const email = await linkService.findLinkEmail(pool, 'sign-in', token);
-      if (!email) return response.status(410).send(renderExpiredPage(language));
-      response.send(renderSignInPage({ language, email, token, appUrl }));
+      const link = await linkService.findSignInLink(pool, token);
+      if (!link) return response.status(410).send(renderExpiredPage(language));
+      response.send(renderSignInPage({ language, token, ...link }));
     },
 
     async showConfirmationPage(request, response) {

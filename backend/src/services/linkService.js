@@ -25,6 +25,18 @@ export function findLinkEmail(database, purpose, token) {
   return magicLinkRepository.findLinkEmail(database, purpose, hashToken(token));
 }
 
+function isUnconfirmed(account) {
+  return account?.isEmailConfirmed === false;
+}
+
+/** Returns `{ email, revokesPassword }`, or null when `token` is not a valid sign-in link. */
+export async function findSignInLink(pool, token) {
+  const email = await findLinkEmail(pool, 'sign-in', token);
+  if (!email) return null;
+  const account = await accountRepository.findAccount(pool, email);
+  return { email, revokesPassword: isUnconfirmed(account) };
+}
+
 export function consumeSignInLink(client, token) {
   return magicLinkRepository.consumeLink(client, 'sign-in', hashToken(token));
 }
@@ -47,7 +59,7 @@ export async function sendSignInLink({ pool, mailer, publicUrl }, { email, langu
     publicUrl,
     token: await createLink(pool, 'sign-in', email),
     language: language ?? (await getAccountLanguage(pool, account)),
-    revokesPassword: account?.isEmailConfirmed === false,
+    revokesPassword: isUnconfirmed(account),
   });
   try {
     await mailer.sendMail({ to: email, ...mail });

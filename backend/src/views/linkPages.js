@@ -3,6 +3,8 @@ import { escapeHtml } from '@apronlog/domain';
 import { LOCALES } from '../locales/index.js';
 import { buildUrl } from './urls.js';
 
+// The `scheme` in mobile/app.json.
+const APP_URL = 'apronlog://';
 const STYLE_SHEET = readFileSync(new URL('page.css', import.meta.url), 'utf8');
 
 function renderPage(language, { title, introduction, footnote }, contentHtml = '') {
@@ -27,10 +29,13 @@ ${footnote ? `<footer>${footnote}</footer>` : ''}
 </html>`;
 }
 
-export function renderSignInPage({ language, email, token, appUrl }) {
+export function renderSignInPage({ language, email, token, revokesPassword }) {
   const strings = LOCALES[language].signInPage;
-  const url = buildUrl(appUrl, 'sign-in', { token });
+  const url = buildUrl(APP_URL, 'sign-in', { token });
+  // A mail that was sent before the registration has no warning.
+  const { revocationWarning } = LOCALES[language].signInMail;
   const contentHtml = `<p class="email">${escapeHtml(email)}</p>
+${revokesPassword ? `<p>${revocationWarning}</p>` : ''}
 <a class="button" href="${escapeHtml(url)}">${strings.button}</a>`;
   return renderPage(language, strings, contentHtml);
 }
