@@ -34,12 +34,12 @@ function assertRefusal({ status, body }) {
   assert.match(`${status} ${body.error?.code ?? ''}`, /^4\d\d [a-z_]+$/);
 }
 
-function checkProperty(arbitrary, assertValue, numRuns = 40) {
+function assertProperty(arbitrary, assertValue, numRuns = 40) {
   return fc.assert(fc.asyncProperty(arbitrary, assertValue), { seed: 20270107, numRuns });
 }
 
-function checkRefusals(arbitrary, sendRequest) {
-  return checkProperty(arbitrary, async (value) => assertRefusal(await sendRequest(value)));
+function assertRefusals(arbitrary, sendRequest) {
+  return assertProperty(arbitrary, async (value) => assertRefusal(await sendRequest(value)));
 }
 
 /** Generates copies of `object` with one field replaced by `createArbitrary(fieldValue)`. */
@@ -71,12 +71,12 @@ for (const [method, path, validBody] of JSON_ROUTES) {
       api.agent[method](path).type('json').set(headers).send(text);
 
     test('refuses a generated invalid field', () =>
-      checkRefusals(replaceOneField(validBody, createInvalidValue), (body) =>
+      assertRefusals(replaceOneField(validBody, createInvalidValue), (body) =>
         sendText(JSON.stringify(body)),
       ));
 
     test('refuses a generated body', () =>
-      checkRefusals(fc.oneof(fc.json(), fc.string({ unit: 'binary' })), sendText));
+      assertRefusals(fc.oneof(fc.json(), fc.string({ unit: 'binary' })), sendText));
 
     for (const [description, text, headers] of [
       ['no body', undefined],
@@ -104,7 +104,7 @@ describe('a write', () => {
       replaceOneField(write, createAnyValue),
       payloads.map((payload) => ({ ...buildReading(), payload })),
     );
-    return checkProperty(fc.array(writes, { minLength: 30 }), async (batch) => {
+    return assertProperty(fc.array(writes, { minLength: 30 }), async (batch) => {
       const response = await api.pushBatch([...batch, buildReading()]).expect(200);
       assert.equal(getOutcomes(response).at(-1), 'accepted');
     });
@@ -136,7 +136,7 @@ describe('POST /files', () => {
   });
 
   test('refuses a truncated multipart body', () =>
-    checkRefusals(fc.nat(MULTIPART_BODY.length - 1), (length) =>
+    assertRefusals(fc.nat(MULTIPART_BODY.length - 1), (length) =>
       sendMultipart(MULTIPART_BODY.slice(0, length)),
     ));
 
@@ -148,7 +148,7 @@ describe('POST /files', () => {
       'II*\0',
       'ID3',
     );
-    return checkRefusals(fc.tuple(signature, bytes), ([header, content]) =>
+    return assertRefusals(fc.tuple(signature, bytes), ([header, content]) =>
       api.uploadFile(Buffer.concat([Buffer.from(header, 'latin1'), content])),
     );
   });
@@ -166,20 +166,25 @@ describe('POST /files', () => {
   }
 });
 
+test('a form with too many fields gets an error that names the cause', async () => {
+  const response = await api.agent.post('/links/confirm-email').send('a=1&'.repeat(1001));
+  assert.equal(response.body.error.message, 'too many parameters');
+});
+
 describe('generated text', () => {
   for (const prefix of ['/', '/files/', '/sync?since=', '/sync?since=a&since=']) {
     test(`after GET ${prefix} is refused`, () =>
-      checkRefusals(percentEncodedText, (text) => api.agent.get(prefix + text)));
+      assertRefusals(percentEncodedText, (text) => api.agent.get(prefix + text)));
   }
 
   test('as the sequence of a cursor is refused', () =>
-    checkRefusals(
+    assertRefusals(
       fc.oneof(fc.bigInt(), fc.integer({ min: 1, max: 999_999_999 })).filter(Boolean),
       (sequence) => api.pullPage(Buffer.from(`${sequence}/T`).toString('base64url')),
     ));
 
   test('as the access token of DELETE /account is refused', () =>
-    checkRefusals(fc.tuple(fc.json(), fc.json(), bytes), (parts) => {
+    assertRefusals(fc.tuple(fc.json(), fc.json(), bytes), (parts) => {
       const token = parts.map((part) => Buffer.from(part).toString('base64url')).join('.');
       return api.deleteAccount().auth(token, { type: 'bearer' });
     }));
@@ -190,7 +195,7 @@ describe('generated text', () => {
     ['POST /links/confirm-email', (fields) => api.agent.post('/links/confirm-email').send(fields)],
   ]) {
     test(`in the fields of ${route} gets the expired page`, () =>
-      checkProperty(percentEncodedText, async (text) => {
+      assertProperty(percentEncodedText, async (text) => {
         const response = await sendFields(`token=${text}&language=${text}&password=${text}`);
         assert.equal(response.status, 410);
       }));

@@ -2,10 +2,10 @@ import { HttpError, NotFoundError } from '../errors/httpErrors.js';
 
 function convertToHttpError(error) {
   if (error instanceof HttpError) return error;
-  // Express and its body parser mark a malformed request with a 4xx `status`.
-  if (error.status === 413) {
+  if (error.type === 'entity.too.large') {
     return new HttpError(413, 'request_too_large', `body must be <= ${error.limit} bytes`);
   }
+  // Express and its body parser mark a malformed request with a 4xx `status`.
   if (error.status >= 400 && error.status < 500) {
     return new HttpError(error.status, 'invalid_request', error.message);
   }
