@@ -1,8 +1,6 @@
 import { createFakeAppearance } from '../fakes/appearance.js';
-import { createFakeHaptics } from '../fakes/haptics.js';
 import { getRandomBytes } from '../fakes/randomBytes.js';
 import { createFakeSecureStore } from '../fakes/secureStore.js';
-import { createFakeSplashScreen } from '../fakes/splashScreen.js';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker.jsx';
 import { filePicker } from './filePicker.js';
 import { createBrowserFileStore } from './fileStore.js';
@@ -22,8 +20,8 @@ export function createBrowserAdapters() {
     network,
     links,
     appearance: createFakeAppearance(),
-    haptics: createFakeHaptics(),
-    splashScreen: createFakeSplashScreen(),
+    haptics: { playFeedback() {} },
+    splashScreen: { hide() {} },
     printer,
     filePicker,
     fileStore: createBrowserFileStore(createIndexedDbStorage('apronlog-files')),

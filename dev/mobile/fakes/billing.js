@@ -5,7 +5,6 @@ const buildPurchase = (plan) => ({ receipt: `dev-receipt:${plan}` });
 
 export function createFakeBilling() {
   const billing = {
-    canPurchase: true,
     /** 'cancelled' or 'refused'. Otherwise the next purchase succeeds. */
     nextPurchaseOutcome: undefined,
     /** The plan that `restore` finds. A purchase sets it. */
@@ -15,17 +14,16 @@ export function createFakeBilling() {
     requestedPlans: [],
 
     getPlans: async () => ({
-      canPurchase: billing.canPurchase,
+      canPurchase: true,
       supportEmail: 'support@apronlog.example',
       plans: [
-        { plan: 'lite', priceText: billing.canPurchase ? '£4.99' : null },
-        { plan: 'pro', priceText: billing.canPurchase ? '£14.99' : null },
+        { plan: 'lite', priceText: '£4.99' },
+        { plan: 'pro', priceText: '£14.99' },
       ],
     }),
 
     async purchase(plan) {
       billing.requestedPlans.push(plan);
-      if (!billing.canPurchase) throw new AppError('purchase_unavailable', 'canPurchase is false');
       const outcome = takeNextValue(billing, 'nextPurchaseOutcome');
       if (outcome === 'cancelled') return null;
       if (outcome === 'refused') {

@@ -18,10 +18,8 @@ export function createFakeFilePicker({ sourceFiles }) {
     /** Any of `{ name, mime, bytes }` for the next pick, or null to cancel it. */
     nextFile: undefined,
     nextErrorCode: undefined,
-    requestedSources: [],
 
     async pickFile(source) {
-      filePicker.requestedSources.push(source);
       throwNextError(filePicker);
       const nextFile = takeNextValue(filePicker, 'nextFile');
       if (nextFile === null) return null;

@@ -2,7 +2,6 @@ import { createFakeAppearance } from './appearance.js';
 import { createFakeBilling } from './billing.js';
 import { createFakeFilePicker } from './filePicker.js';
 import { createFakeFileStore } from './fileStore.js';
-import { createFakeHaptics } from './haptics.js';
 import { createFakeLinks } from './links.js';
 import { createFakeNetwork } from './network.js';
 import { createFakeNotifier } from './notifier.js';
@@ -10,10 +9,9 @@ import { createFakePrinter } from './printer.js';
 import { createFakeProbe } from './probe.js';
 import { getRandomBytes } from './randomBytes.js';
 import { createFakeSecureStore } from './secureStore.js';
-import { createFakeSplashScreen } from './splashScreen.js';
 import { createMemoryStorage } from './storage.js';
 
-export { createFakeBilling, createFakeNotifier, createFakeProbe, createMemoryStorage };
+export { createMemoryStorage };
 
 /** In-memory stand-ins for every adapter except `httpAdapter` and `DateTimePicker`. */
 export function createFakeAdapters() {
@@ -26,8 +24,8 @@ export function createFakeAdapters() {
     network: createFakeNetwork(),
     links: createFakeLinks(),
     appearance: createFakeAppearance(),
-    haptics: createFakeHaptics(),
-    splashScreen: createFakeSplashScreen(),
+    haptics: { playFeedback() {} },
+    splashScreen: { hide() {} },
     notifier: createFakeNotifier(),
     probe: createFakeProbe(),
     billing: createFakeBilling(),

@@ -1,11 +1,9 @@
-import { AppError } from '../../../mobile/errors/AppError.js';
 import { createEmitter } from './emitter.js';
 
 export function createFakeLinks() {
   const { subscribe, emit } = createEmitter();
   const links = {
     initialUrl: null,
-    canOpenUrls: true,
     openedUrls: [],
     settingsOpenCount: 0,
     emitUrl: emit,
@@ -14,7 +12,6 @@ export function createFakeLinks() {
     subscribeToUrls: subscribe,
 
     async openUrl(url) {
-      if (!links.canOpenUrls) throw new AppError('link_unavailable', 'canOpenUrls is false');
       links.openedUrls.push(url);
     },
 

@@ -6,8 +6,6 @@ export function createFakeNotifier() {
 
   const notifier = {
     permissionStatus: 'undetermined',
-    /** The user's answer to the permission prompt: 'granted' or 'denied'. */
-    promptResult: 'granted',
     channelName: null,
     /** The pending notifications by id. */
     scheduled: new Map(),
@@ -30,9 +28,7 @@ export function createFakeNotifier() {
 
     async registerDevice({ channelName }) {
       notifier.channelName = channelName;
-      if (notifier.permissionStatus === 'undetermined') {
-        notifier.permissionStatus = notifier.promptResult;
-      }
+      if (notifier.permissionStatus === 'undetermined') notifier.permissionStatus = 'granted';
       return notifier.permissionStatus;
     },
 

@@ -5,14 +5,11 @@ export function createFakePrinter() {
   const printer = {
     nextCreateErrorCode: undefined,
     nextShareErrorCode: undefined,
-    createdPdfs: [],
     sharedPdfs: [],
 
     async createPdf({ html, fileName, orientation = 'portrait' }) {
       throwNextError(printer, 'nextCreateErrorCode');
-      const pdf = { html, fileName: buildSafeFileName(fileName, 'application/pdf'), orientation };
-      printer.createdPdfs.push(pdf);
-      return pdf;
+      return { html, fileName: buildSafeFileName(fileName, 'application/pdf'), orientation };
     },
 
     async sharePdf(pdf, { dialogTitle }) {

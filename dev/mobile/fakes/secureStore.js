@@ -10,7 +10,6 @@ function validateKey(key) {
 
 export function createFakeSecureStore(storage = createMemoryStorage()) {
   return {
-    items: storage.items,
     getItem: async (key) => storage.getItem(validateKey(key)),
     setItem: async (key, value) => storage.setItem(validateKey(key), value),
     removeItem: async (key) => storage.removeItem(validateKey(key)),

@@ -16,7 +16,7 @@ export function mergeWrites(storedWrites, incomingWrites) {
 }
 
 /** Returns the `versions` that no other version names as a parent. */
-export function getHeads(versions) {
+function getHeads(versions) {
   if (versions.length === 1) return versions;
   const parentIds = new Set(versions.flatMap((version) => version.parentIds));
   return versions.filter((version) => !parentIds.has(version.id));

@@ -20,11 +20,11 @@ function assertTimeZone(text) {
   return text;
 }
 
-export function createRequiredText(maxLength, minLength = 1) {
+function createRequiredText(maxLength, minLength = 1) {
   return Joi.string().min(minLength).max(maxLength).pattern(/\S/, 'non-blank').required();
 }
 
-export function createOptionalText(maxLength) {
+function createOptionalText(maxLength) {
   return Joi.string().max(maxLength).allow('', null);
 }
 

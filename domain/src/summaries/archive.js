@@ -11,7 +11,7 @@ export const ARCHIVE_RECORD_TYPES = [...DAILY_LOG_TABLES, 'periodicReviews'].fla
   table === 'logEntries' ? LOG_ENTRY_TYPES : table,
 );
 
-export function getArchiveRecordType({ type, meta }) {
+function getArchiveRecordType({ type, meta }) {
   return meta.table === 'logEntries' ? type : meta.table;
 }
 

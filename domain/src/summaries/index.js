@@ -1,5 +1,5 @@
 export * from './analytics.js';
-export { ARCHIVE_RECORD_TYPES, getArchiveRecords, getArchiveRecordType } from './archive.js';
+export { ARCHIVE_RECORD_TYPES, getArchiveRecords } from './archive.js';
 export * from './flagSummary.js';
 export * from './inspectionSummary.js';
 export * from './periods.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { getArchiveRecords, getArchiveRecordType } from '@apronlog/domain';
+import { getArchiveRecords } from '@apronlog/domain';
 import {
   addDelivery,
   addReview,
@@ -17,7 +17,9 @@ function getArchivedTypes(options) {
   addReview(kitchen, { now: getJanuaryTime(5, '00:40') });
   addReview(kitchen, { now: getJanuaryTime(5, '04:00') });
   kitchen.correctRecord(reading, { voided: true }, { now: getJanuaryTime(6, '09:00') });
-  return getArchiveRecords(kitchen.recordSet, MONDAY, options).map(getArchiveRecordType);
+  return getArchiveRecords(kitchen.recordSet, MONDAY, options).map(
+    ({ type, meta }) => type ?? meta.table,
+  );
 }
 
 describe('getArchiveRecords', () => {

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 export const EMAIL = 'elif@example.com';
-export const PASSWORD = 'correct horse';
+const PASSWORD = 'correct horse';
 export const PIN = '4826';
 
 export function pressRole(page, role, name) {

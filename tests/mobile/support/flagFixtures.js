@@ -3,7 +3,7 @@ import { renderApp } from './renderApp.jsx';
 import { pressButton } from './userActions.js';
 
 export const READING_TIME = '2027-01-07T10:00:00.000Z';
-export const ACTION_TIME = '2027-01-07T10:20:00.000Z';
+const ACTION_TIME = '2027-01-07T10:20:00.000Z';
 
 /** Creates a kitchen with one out-of-range reading, by default 7.2°C on "Salad fridge". */
 export function createFlaggedKitchen({ valueC = 7.2, equipmentFields, ...kitchenFields } = {}) {

@@ -12,7 +12,7 @@ import { connectDevice, getReadingFields } from './device.js';
 // The minimum cost, since a property test signs in thousands of times.
 const PASSWORD_HASH = bcrypt.hashSync(TEST_PASSWORD, 4);
 
-export async function createAccount({ pool }) {
+async function createAccount({ pool }) {
   const email = createUniqueEmail();
   const fields = { email, passwordHash: PASSWORD_HASH, trialEndsAt: '2999-01-01T00:00:00.000Z' };
   const { kitchenId, userId } = await insertAccount(pool, fields);

@@ -1,9 +1,0 @@
-export function createFakeHaptics() {
-  const playedKinds = [];
-  return {
-    playedKinds,
-    playFeedback(kind) {
-      playedKinds.push(kind);
-    },
-  };
-}

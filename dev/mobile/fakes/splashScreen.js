@@ -1,9 +1,0 @@
-export function createFakeSplashScreen() {
-  const splashScreen = {
-    isHidden: false,
-    hide() {
-      splashScreen.isHidden = true;
-    },
-  };
-  return splashScreen;
-}
