@@ -11,7 +11,7 @@ import { LOCK_SCREENS, PIN_RESET_SCREENS } from '@/screens/lock/routes';
 
 // Back handlers run newest first. This one mounts before the lock's own stack, so it gets only the
 // presses that would otherwise reach the covered screens.
-function BackBarrier() {
+function BackPressBlocker() {
   useBackHandler(() => {
     BackHandler.exitApp();
     return true;
@@ -29,7 +29,7 @@ export function LockOverlay() {
 
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
-      <BackBarrier />
+      <BackPressBlocker />
       <TranslationProvider language={locale}>
         <ScreenStack screens={LOCK_SCREENS}>
           <SignInLinkHandler

@@ -46,14 +46,14 @@ function assertStoredOnce(storedWrites, { attemptedWrites, confirmedWrites }) {
   );
 }
 
-test('stores every confirmed save once, and three devices agree, whatever fails', async (t) => {
+test('stores every confirmed save once, and three devices agree, whatever fails', async (testContext) => {
   // The devices and the API share this process, and so this clock.
-  t.mock.timers.enable({ apis: ['Date'] });
-  const advanceClock = (minuteCount) => t.mock.timers.tick(minuteCount * MINUTE_MS);
+  testContext.mock.timers.enable({ apis: ['Date'] });
+  const advanceClock = (minuteCount) => testContext.mock.timers.tick(minuteCount * MINUTE_MS);
   let confirmedCount = 0;
 
   const property = fc.asyncProperty(scheduleArbitrary, async (steps) => {
-    t.mock.timers.setTime(Date.parse('2027-01-07T10:00:00.000Z'));
+    testContext.mock.timers.setTime(Date.parse('2027-01-07T10:00:00.000Z'));
     const { account, devices, setupWrites } = await setUpDevices();
 
     const saves = await runSchedule({ server, account, devices, advanceClock }, steps);
@@ -71,5 +71,5 @@ test('stores every confirmed save once, and three devices agree, whatever fails'
 
   // Shrinking would replay thousands of schedules against the database.
   await fc.assert(property, { numRuns, seed, unbiased: true, endOnFailure: true });
-  t.diagnostic(`${numRuns} schedules, seed ${seed}, ${confirmedCount} confirmed writes`);
+  testContext.diagnostic(`${numRuns} schedules, seed ${seed}, ${confirmedCount} confirmed writes`);
 });

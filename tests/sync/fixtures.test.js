@@ -35,9 +35,9 @@ async function openDevice(fixtureName, server = OFFLINE_SERVER) {
   return device;
 }
 
-async function openServer(t, fixtureName) {
+async function openServer(testContext, fixtureName) {
   const server = await startTestServer();
-  t.after(server.stop);
+  testContext.after(server.stop);
   await server.pool.query('DROP SCHEMA public CASCADE; CREATE SCHEMA public');
   await server.pool.query(readFixtureFile(fixtureName, 'database.sql'));
   await runMigrations(server.database.databaseUrl, createLogger({ level: 'silent' }));
@@ -53,8 +53,8 @@ async function loadSyncedWrites(device) {
     .sort(compareBySequence);
 }
 
-async function syncFixtureDevice(t, fixtureName) {
-  const server = await openServer(t, fixtureName);
+async function syncFixtureDevice(testContext, fixtureName) {
+  const server = await openServer(testContext, fixtureName);
   const device = await openDevice(fixtureName, server);
   await device.services.retryFailedItems();
   await device.completeSync();
@@ -118,8 +118,8 @@ for (const fixtureName of FIXTURE_NAMES) {
       assert.deepEqual({ themeMode, language }, expected.preferences);
     });
 
-    test('delivers its queue with the stored session, and then matches the database', async (t) => {
-      const { server, device } = await syncFixtureDevice(t, fixtureName);
+    test('delivers its queue with the stored session, and then matches the database', async (testContext) => {
+      const { server, device } = await syncFixtureDevice(testContext, fixtureName);
 
       const serverWrites = await readServerWrites(server, expected.account);
       assert.deepEqual(getIds(serverWrites), [
@@ -129,30 +129,36 @@ for (const fixtureName of FIXTURE_NAMES) {
       await assertDeviceMatches(device, serverWrites);
     });
 
-    test('delivers its uploads', async (t) => {
-      const { device } = await syncFixtureDevice(t, fixtureName);
+    test('delivers its uploads', async (testContext) => {
+      const { device } = await syncFixtureDevice(testContext, fixtureName);
 
       assert.deepEqual(device.pendingUploads, []);
     });
   });
 
   describe(`database ${fixtureName}`, () => {
-    test("returns every write for the owner's password", async (t) => {
-      const writes = await readServerWrites(await openServer(t, fixtureName), expected.account);
+    test("returns every write for the owner's password", async (testContext) => {
+      const writes = await readServerWrites(
+        await openServer(testContext, fixtureName),
+        expected.account,
+      );
 
       assert.deepEqual(getIds(writes), expected.syncedWriteIds);
     });
 
-    test('returns the stored file', async (t) => {
-      const api = await connectApiClient(await openServer(t, fixtureName), expected.account);
+    test('returns the stored file', async (testContext) => {
+      const api = await connectApiClient(
+        await openServer(testContext, fixtureName),
+        expected.account,
+      );
 
       const { body } = await api.downloadFile(expected.storedFileKey);
 
       assert.equal(getFileKey(body), expected.storedFileKey);
     });
 
-    test('redeems the stored sign-in link', async (t) => {
-      const server = await openServer(t, fixtureName);
+    test('redeems the stored sign-in link', async (testContext) => {
+      const server = await openServer(testContext, fixtureName);
 
       const { body } = await redeemLink(server, { token: expected.magicLinkToken });
 

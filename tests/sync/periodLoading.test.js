@@ -20,8 +20,8 @@ const periodArbitrary = fc.tuple(fc.nat(DAY_COUNT), fc.nat(28)).map(([daysAgo, d
 }));
 
 for (const getSummary of [getInspectionSummary, getAnalytics]) {
-  test(`${getSummary.name} is the same after loadPeriod as with every day loaded`, async (t) => {
-    t.mock.timers.enable({ apis: ['Date'], now: Date.parse(NOW) });
+  test(`${getSummary.name} is the same after loadPeriod as with every day loaded`, async (testContext) => {
+    testContext.mock.timers.enable({ apis: ['Date'], now: Date.parse(NOW) });
     const writes = buildDemoKitchen({ ...IDS, now: NOW, dayCount: DAY_COUNT }).writes.map(
       (write, index) => ({ ...JSON.parse(JSON.stringify(write)), sequence: index + 1 }),
     );

@@ -6,14 +6,14 @@ import { dropRequest, injectRequestFault } from './support/faults.js';
 import { connectMemoryDevice } from './support/memoryDevice.js';
 
 /** The memory server needs no I/O, so one turn of the event loop completes a sync. */
-async function setUpScheduledDevice(t, randomFraction = 0) {
-  t.mock.timers.enable({ apis: ['setTimeout'] });
-  t.mock.method(Math, 'random', () => randomFraction);
+async function setUpScheduledDevice(testContext, randomFraction = 0) {
+  testContext.mock.timers.enable({ apis: ['setTimeout'] });
+  testContext.mock.method(Math, 'random', () => randomFraction);
   const kitchen = createTestKitchen();
   const fridge = kitchen.addEquipment();
   const device = await connectMemoryDevice(kitchen);
   const { syncStore } = device.services;
-  t.after(syncStore.stopSync);
+  testContext.after(syncStore.stopSync);
 
   /** Returns the delay in seconds before each sync that starts within `totalSeconds`. */
   async function listSyncDelays(totalSeconds) {
@@ -21,7 +21,7 @@ async function setUpScheduledDevice(t, randomFraction = 0) {
     let lastSyncSecond = 0;
     for (let second = 1; second <= totalSeconds; second += 1) {
       device.clearRequests();
-      t.mock.timers.tick(1000);
+      testContext.mock.timers.tick(1000);
       await setImmediate();
       if (device.listRequests('GET /sync').length === 0) continue;
       delays.push(second - lastSyncSecond);
@@ -33,8 +33,8 @@ async function setUpScheduledDevice(t, randomFraction = 0) {
   return { device, fridge, syncStore, listSyncDelays };
 }
 
-test('syncs every minute', async (t) => {
-  const { syncStore, listSyncDelays } = await setUpScheduledDevice(t);
+test('syncs every minute', async (testContext) => {
+  const { syncStore, listSyncDelays } = await setUpScheduledDevice(testContext);
 
   await syncStore.startSync();
 
@@ -45,8 +45,11 @@ for (const [randomFraction, expectedDelays] of [
   [0, [1, 2, 4, 8, 16, 30, 30, 30]],
   [1, [2, 4, 8, 16, 32, 60]],
 ]) {
-  test(`backs off exponentially with a jitter of ${randomFraction}`, async (t) => {
-    const { device, syncStore, listSyncDelays } = await setUpScheduledDevice(t, randomFraction);
+  test(`backs off exponentially with a jitter of ${randomFraction}`, async (testContext) => {
+    const { device, syncStore, listSyncDelays } = await setUpScheduledDevice(
+      testContext,
+      randomFraction,
+    );
     device.faults.interceptRequest = dropRequest;
 
     await syncStore.startSync();
@@ -55,8 +58,8 @@ for (const [randomFraction, expectedDelays] of [
   });
 }
 
-test('returns to one sync a minute after a successful retry', async (t) => {
-  const { device, syncStore, listSyncDelays } = await setUpScheduledDevice(t);
+test('returns to one sync a minute after a successful retry', async (testContext) => {
+  const { device, syncStore, listSyncDelays } = await setUpScheduledDevice(testContext);
   injectRequestFault(device, 'GET /sync', dropRequest);
 
   await syncStore.startSync();
@@ -64,8 +67,8 @@ test('returns to one sync a minute after a successful retry', async (t) => {
   assert.deepEqual(await listSyncDelays(70), [1, 60]);
 });
 
-test('stops syncing after sign-out', async (t) => {
-  const { device, syncStore, listSyncDelays } = await setUpScheduledDevice(t);
+test('stops syncing after sign-out', async (testContext) => {
+  const { device, syncStore, listSyncDelays } = await setUpScheduledDevice(testContext);
   await syncStore.startSync();
 
   await device.services.signOut();
@@ -73,8 +76,8 @@ test('stops syncing after sign-out', async (t) => {
   assert.deepEqual([await listSyncDelays(70), syncStore.getState().error], [[], null]);
 });
 
-test('syncs after a save', async (t) => {
-  const { device, fridge, syncStore } = await setUpScheduledDevice(t);
+test('syncs after a save', async (testContext) => {
+  const { device, fridge, syncStore } = await setUpScheduledDevice(testContext);
   await syncStore.startSync();
 
   await device.saveReading(fridge);
@@ -83,8 +86,8 @@ test('syncs after a save', async (t) => {
   assert.deepEqual(device.pendingWrites, []);
 });
 
-test('does not cut the backoff short for a save', async (t) => {
-  const { device, fridge, syncStore } = await setUpScheduledDevice(t);
+test('does not cut the backoff short for a save', async (testContext) => {
+  const { device, fridge, syncStore } = await setUpScheduledDevice(testContext);
   injectRequestFault(device, 'GET /sync', dropRequest);
   await syncStore.startSync();
 
@@ -94,8 +97,8 @@ test('does not cut the backoff short for a save', async (t) => {
   assert.deepEqual(device.listRequests('POST /sync'), []);
 });
 
-test('runs one more sync, after the running one, for any number of requests', async (t) => {
-  const { device, syncStore } = await setUpScheduledDevice(t);
+test('runs one more sync, after the running one, for any number of requests', async (testContext) => {
+  const { device, syncStore } = await setUpScheduledDevice(testContext);
   const events = [];
   device.faults.interceptRequest = async (request, sendRequest) => {
     events.push('start');

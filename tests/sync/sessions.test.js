@@ -17,8 +17,8 @@ const server = await startTestServer();
 after(() => server.stop());
 
 /** Moves the clock of the device and the API. An access token lasts 15 minutes. */
-function advanceClock(t, minuteCount) {
-  t.mock.timers.enable({ apis: ['Date'], now: Date.now() + minuteCount * MINUTE_MS });
+function advanceClock(testContext, minuteCount) {
+  testContext.mock.timers.enable({ apis: ['Date'], now: Date.now() + minuteCount * MINUTE_MS });
 }
 
 /** Starts a sync, signs out once it requests `route`, and waits for both to end. */
@@ -48,9 +48,9 @@ for (const [minuteCount, expectedCount] of [
   [13, 0],
   [14.5, 1],
 ]) {
-  test(`sends ${expectedCount} refresh requests for a token aged ${minuteCount} minutes`, async (t) => {
+  test(`sends ${expectedCount} refresh requests for a token aged ${minuteCount} minutes`, async (testContext) => {
     const { device } = await setUpDevice(server);
-    advanceClock(t, minuteCount);
+    advanceClock(testContext, minuteCount);
 
     await device.completeSync();
 
@@ -58,9 +58,9 @@ for (const [minuteCount, expectedCount] of [
   });
 }
 
-test('shares one refresh between concurrent requests', async (t) => {
+test('shares one refresh between concurrent requests', async (testContext) => {
   const { device } = await setUpDevice(server);
-  advanceClock(t, 20);
+  advanceClock(testContext, 20);
 
   await Promise.all([1, 2, 3].map(() => getWritePage(device.services.client)));
 
@@ -87,9 +87,9 @@ test('refreshes only once for a request that keeps getting 401', async () => {
   assert.equal(device.listRequests('POST /auth/refresh').length, 1);
 });
 
-test('stays signed in when the response to a refresh is lost', async (t) => {
+test('stays signed in when the response to a refresh is lost', async (testContext) => {
   const { device } = await setUpDevice(server);
-  advanceClock(t, 20);
+  advanceClock(testContext, 20);
   injectRequestFault(device, 'POST /auth/refresh', dropResponse);
   await device.attemptSync();
 
@@ -121,9 +121,9 @@ test('aborts the running request on sign-out, and keeps its write', async () => 
   );
 });
 
-test('leaves sync stopped when the session is revoked during sign-out', async (t) => {
+test('leaves sync stopped when the session is revoked during sign-out', async (testContext) => {
   const { account, device } = await setUpDevice(server);
-  t.after(device.services.syncStore.stopSync);
+  testContext.after(device.services.syncStore.stopSync);
   await revokeSessions(server, account);
 
   await signOutDuringRequest(device, 'POST /auth/refresh', (request, sendRequest) => sendRequest());

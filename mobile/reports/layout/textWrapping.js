@@ -13,7 +13,7 @@ const WIDTH_CLASSES = [
 ];
 // Covers emoji, CJK and every other script.
 const DEFAULT_WIDTH_EM = 1.4;
-const SLACK_FACTOR = 1.1;
+const WIDTH_SAFETY_FACTOR = 1.1;
 const WORD_PATTERN = /[^ ]+ *| +/g;
 
 const widthCache = new Map();
@@ -21,7 +21,7 @@ const widthCache = new Map();
 function getCharacterWidth(character) {
   if (!widthCache.has(character)) {
     const widthClass = WIDTH_CLASSES.find(([pattern]) => pattern.test(character));
-    widthCache.set(character, (widthClass?.[1] ?? DEFAULT_WIDTH_EM) * SLACK_FACTOR);
+    widthCache.set(character, (widthClass?.[1] ?? DEFAULT_WIDTH_EM) * WIDTH_SAFETY_FACTOR);
   }
   return widthCache.get(character);
 }

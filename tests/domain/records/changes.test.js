@@ -12,7 +12,7 @@ function createConflict(kitchen, record, firstChanges, secondChanges) {
   return kitchen.updateRecord(record, secondChanges);
 }
 
-function keepHead(kitchen, record, headIndex) {
+function resolveConflict(kitchen, record, headIndex) {
   const head = record.meta.heads[headIndex];
   kitchen.appendWrites([buildConflictResolutionWrite(kitchen.createContext(), record, head)]);
   return kitchen.reloadRecord(record);
@@ -59,7 +59,7 @@ describe('buildConflictResolutionWrite', () => {
     it(`resolves a reading to the head at index ${headIndex}`, () => {
       const { kitchen, reading } = createKitchenWithReading(1);
       const record = createConflict(kitchen, reading, { valueC: 2 }, { valueC: 9, inRange: false });
-      const { valueC, meta } = keepHead(kitchen, record, headIndex);
+      const { valueC, meta } = resolveConflict(kitchen, record, headIndex);
       assert.deepEqual([valueC, meta.hasConflict], [expectedValueC, false]);
     });
   }
@@ -67,14 +67,14 @@ describe('buildConflictResolutionWrite', () => {
   it('clears the log fields that only the other head has', () => {
     const { kitchen, reading } = createKitchenWithReading(1);
     const record = createConflict(kitchen, reading, { valueC: 2 }, { note: 'Door', voided: true });
-    const { note, voided } = keepHead(kitchen, record, 0);
+    const { note, voided } = resolveConflict(kitchen, record, 0);
     assert.deepEqual({ note, voided }, { note: null, voided: false });
   });
 
   it('restores a configuration record that only the other head archived', () => {
     const { kitchen, fridge } = createKitchenWithReading(1);
     const record = createConflict(kitchen, fridge, { name: 'Milk fridge' }, { archived: true });
-    const { name, archived } = keepHead(kitchen, record, 0);
+    const { name, archived } = resolveConflict(kitchen, record, 0);
     assert.deepEqual({ name, archived }, { name: 'Milk fridge', archived: undefined });
   });
 });
