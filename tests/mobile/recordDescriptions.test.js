@@ -11,6 +11,7 @@ import {
 import { createI18n } from '@/i18n/createI18n';
 import { createFormatters } from '@/i18n/formatters';
 import {
+  appendStaffName,
   describeRecord,
   getRecordContent,
   listChangedFields,
@@ -146,6 +147,23 @@ describe('describeRecord', () => {
 
     expect(summary).toBe('Celery, Milk');
   });
+});
+
+test('labels the value of a Prove it record as its core temperature', () => {
+  const payload = { type: 'prove_it', details: { food: 'Doner', valueC: 78 } };
+  const context = createContext(createTestKitchen().recordSet);
+
+  const fields = listRecordFields({ table: 'diaryEntries', payload }, context);
+
+  expect(fields.at(-1)).toMatchObject({ label: 'Core temperature', value: '78.0°C' });
+});
+
+test('drops the full stop of a sentence that a staff name follows', () => {
+  const { owner, recordSet } = createTestKitchen();
+
+  const text = appendStaffName('Door open. Moved the food.', owner.id, createContext(recordSet));
+
+  expect(text).toBe('Door open. Moved the food · Elif');
 });
 
 describe('listChangedFields', () => {

@@ -3,14 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { FLAG_STATE_STYLES } from '@/components/flags/flagStates';
 import { useDescriptionContext } from '@/components/records/useDescriptionContext';
 import { RecordRow } from '@/components/rows/RecordRow';
-import { useStaffNames } from '@/hooks/store/useStaff';
 import { describeFlag } from '@/i18n/flagDescriptions';
+import { appendStaffName } from '@/i18n/records';
 
 /** Opens the flag's detail screen unless `onPress` is given. `onPress={null}` makes it inert. */
 export function FlagRow({ flag, onPress }) {
   const navigation = useNavigation();
   const context = useDescriptionContext();
-  const getStaffName = useStaffNames();
   const { t, formatters } = context;
   const { title, state } = describeFlag(flag, context);
   const stateStyle = FLAG_STATE_STYLES[flag.state];
@@ -28,7 +27,7 @@ export function FlagRow({ flag, onPress }) {
       tone={stateStyle.tone}
       title={title}
       time={formatters.formatTimestamp(flag.raisedAt)}
-      description={`${actionText.replace(/\.$/, '')} · ${getStaffName((action ?? flag.record).staffId)}`}
+      description={appendStaffName(actionText, (action ?? flag.record).staffId, context)}
       badges={[{ label: state, ...stateStyle }]}
       onPress={onPress === undefined ? openDetail : onPress}
     />

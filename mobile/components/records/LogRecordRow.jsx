@@ -5,10 +5,9 @@ import { useOpenRecord } from '@/components/records/useOpenRecord';
 import { RecordRow } from '@/components/rows/RecordRow';
 import { useNow } from '@/hooks/store/useClock';
 import {
+  appendStaffName,
   describeRecord,
   getRecordContent,
-  getStaffName,
-  joinParts,
   listRecordMarkers,
 } from '@/i18n/records';
 
@@ -30,7 +29,7 @@ export function LogRecordRow({ record, showsDate = false, onPress }) {
       tone={flag?.state === 'needs_action' ? 'error' : tone}
       title={title}
       time={showsDate || isFromOtherDate ? formatTimestamp(timestamp) : formatTime(timestamp)}
-      description={joinParts(summary, getStaffName(originalVersion.staffId, context))}
+      description={appendStaffName(summary, originalVersion.staffId, context)}
       badges={[flag && getFlagBadge(context.t, flag), ...listRecordMarkers(record, context)]}
       isVoided={record.voided}
       onPress={onPress === undefined ? () => openRecord(record) : onPress}

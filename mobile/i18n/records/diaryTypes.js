@@ -25,15 +25,17 @@ function describeExtraCheck({ details }, context) {
 }
 
 function describeProveIt({ details }, context) {
+  const { t } = context;
+  const temperature = formatOptionalTemperature(details.valueC, context);
   const values = {
     safeMethod: getItemName('safeMethods', details.methodId, context),
     food: details.food,
     proof: details.description,
-    temperature: formatOptionalTemperature(details.valueC, context),
+    temperature: temperature && { label: t('records.fields.coreTemperature'), value: temperature },
   };
   return {
-    title: joinParts(context.t('records.types.prove_it'), values.food),
-    summary: joinParts(values.safeMethod, values.temperature, values.proof),
+    title: joinParts(t('records.types.prove_it'), values.food),
+    summary: joinParts(values.safeMethod, temperature, values.proof),
     icon: 'check-decagram-outline',
     tone: 'purple',
     values,

@@ -8,4 +8,4 @@ export {
   listRecordFields,
 } from './descriptions.js';
 export { listConflictingFields, listHistoryEntries, listRecordMarkers } from './history.js';
-export { getStaffName, joinParts } from './values.js';
+export { appendStaffName, getStaffName, joinParts } from './values.js';

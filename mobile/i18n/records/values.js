@@ -28,6 +28,11 @@ export function getStaffName(staffId, { t, recordSet }) {
   return getRecord(recordSet, 'staff', staffId)?.name ?? t('common.unknownPerson');
 }
 
+/** Joins `text`, without its final full stop, and the name of `staffId` into one line. */
+export function appendStaffName(text, staffId, context) {
+  return joinParts(text?.replace(/\.$/, ''), getStaffName(staffId, context));
+}
+
 /** Returns the name of a configuration record, even an archived one. */
 export function getItemName(table, recordId, { t, formatters, recordSet }) {
   const item = getRecord(recordSet, table, recordId);

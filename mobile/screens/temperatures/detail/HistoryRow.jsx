@@ -13,10 +13,9 @@ import { useKitchen } from '@/hooks/store/useRecords';
 import { useColors } from '@/hooks/useColors';
 import { useFormatters } from '@/hooks/useFormatters';
 import {
+  appendStaffName,
   describeRecord,
   getRecordContent,
-  getStaffName,
-  joinParts,
   listRecordMarkers,
 } from '@/i18n/records';
 
@@ -56,7 +55,7 @@ function RecordEntryRow({ entry, time }) {
       tone={tone}
       title={getShortTitle(entry, context) ?? typeName}
       time={time}
-      description={joinParts(summary, getStaffName(record.staffId, context))}
+      description={appendStaffName(summary, record.staffId, context)}
       badges={[flagBadge, ...listRecordMarkers(record, context)]}
       isVoided={record.voided}
       onPress={() => openRecord(record)}
