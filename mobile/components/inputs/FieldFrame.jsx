@@ -9,7 +9,7 @@ import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import { getValidationMessage } from '@/i18n/errorMessages';
 
 /** Wraps an input with its `label`, and its `error` or `hint`. It keeps itself in sight. */
-export function FieldFrame({ label, hint, error, isFocused = false, style, children }) {
+export function FieldFrame({ label, hint, error, errorAlign, isFocused = false, style, children }) {
   const { t } = useTranslation();
   const revealView = useContext(RevealViewContext);
   const errorRevealCount = useContext(ErrorRevealCountContext);
@@ -36,7 +36,7 @@ export function FieldFrame({ label, hint, error, isFocused = false, style, child
       {Boolean(label) && <AppText variant="subtitle">{label}</AppText>}
       {children}
       {hasError && (
-        <AppText role="alert" aria-live="polite" variant="caption" color="error">
+        <AppText role="alert" aria-live="polite" variant="caption" color="error" align={errorAlign}>
           {errorMessage}
         </AppText>
       )}

@@ -11,6 +11,7 @@ export function SearchField({ label, value, onChange }) {
   return (
     <Searchbar
       placeholder={label}
+      placeholderTextColor={colors.secondaryText}
       accessibilityLabel={label}
       searchAccessibilityLabel={t('common.search')}
       clearAccessibilityLabel={t('common.clear')}

@@ -18,7 +18,11 @@ export function SheetContent({ title, subtitle, icon, tone, footer, children }) 
 
   return (
     <>
-      <ScrollArea persistentScrollbar style={styles.scrollArea} contentStyle={styles.content}>
+      <ScrollArea
+        persistentScrollbar
+        style={styles.scrollArea}
+        contentStyle={[styles.content, !footer && styles.contentWithoutFooter]}
+      >
         <View style={styles.header}>
           {icon && <IconTile icon={icon} tone={tone} />}
           <View style={styles.titles}>
@@ -52,6 +56,7 @@ const styles = StyleSheet.create({
   titles: { flex: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
   scrollArea: { flexGrow: 0, marginTop: SPACING.sm },
   content: { paddingVertical: SPACING.sm },
+  contentWithoutFooter: { paddingBottom: SPACING.lg },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,

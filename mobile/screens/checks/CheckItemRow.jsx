@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
   reasonButton: {
     minWidth: TOUCH_TARGET_SIZE,
     justifyContent: 'center',
-    marginRight: SPACING.xs,
+    marginRight: SPACING.sm,
     borderRadius: RADIUS.md,
   },
 });

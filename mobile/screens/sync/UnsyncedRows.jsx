@@ -28,7 +28,11 @@ function UnsyncedRow({ error, dismissal, ...rowProps }) {
   });
 
   return (
-    <RecordRow tone={error ? 'error' : 'warning'} {...rowProps}>
+    <RecordRow
+      icon={error ? 'cloud-alert-outline' : 'cloud-off-outline'}
+      tone={error ? 'error' : 'warning'}
+      {...rowProps}
+    >
       {error && (
         <AppText variant="caption" color="error">
           {getErrorMessage(t, error)}
@@ -50,7 +54,7 @@ function UnsyncedRow({ error, dismissal, ...rowProps }) {
 export function PendingWriteRow({ write, error }) {
   const context = useDescriptionContext();
   const { recordStore } = useKitchenServices();
-  const { typeName, title, icon } = describeRecord(write, context);
+  const { typeName, title } = describeRecord(write, context);
   const dismissal = {
     message: context.t('sync.dismiss.write', { name: title }),
     removeItem: () => recordStore.dismissFailedWrite(write.id),
@@ -58,7 +62,6 @@ export function PendingWriteRow({ write, error }) {
 
   return (
     <UnsyncedRow
-      icon={icon}
       title={title}
       time={context.formatters.formatTimestamp(write.createdAt)}
       description={joinParts(typeName !== title && typeName, getStaffName(write.staffId, context))}
@@ -76,7 +79,6 @@ export function PendingUploadRow({ fileKey, name, error }) {
 
   return (
     <UnsyncedRow
-      icon="file-upload-outline"
       title={t('sync.upload', { name })}
       time={document && formatters.formatTimestamp(document.uploadedAt)}
       description={document && getStaffName(document.uploadedBy, context)}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ProgressMeter } from '@/components/common/ProgressMeter';
 import { SyncBadge } from '@/components/sync/SyncBadge';
-import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/sizes';
+import { SPACING } from '@/constants/sizes';
 import { useBusinessDate, useNow } from '@/hooks/store/useClock';
 import { useRecordSet } from '@/hooks/store/useRecords';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -30,14 +30,14 @@ export function DayProgress() {
 
   return (
     <View style={styles.container}>
-      <View style={styles.row}>
-        <View style={styles.text}>
-          <AppText variant="headline">{getHeadline()}</AppText>
-          <AppText variant="caption" color="secondaryText">
+      <View>
+        <AppText variant="headline">{getHeadline()}</AppText>
+        <View style={styles.row}>
+          <AppText variant="caption" color="secondaryText" style={styles.text}>
             {progressText}
           </AppText>
+          <SyncBadge />
         </View>
-        <SyncBadge />
       </View>
       <ProgressMeter value={doneCount} total={scheduledCount} label={progressText} />
     </View>
@@ -46,11 +46,6 @@ export function DayProgress() {
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm, marginBottom: SPACING.xs },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    minHeight: TOUCH_TARGET_SIZE,
-  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: SPACING.xl },
   text: { flex: 1 },
 });

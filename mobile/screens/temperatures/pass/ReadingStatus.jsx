@@ -33,7 +33,7 @@ export function ReadingStatus({ kind, input }) {
   if (input.probeReading.isReading) {
     return <StatusBadge tone="primary" icon="bluetooth-connect" label={t('probe.reading')} />;
   }
-  if (error) return <FieldFrame error={error} style={styles.error} />;
+  if (error) return <FieldFrame error={error} errorAlign="center" style={styles.error} />;
   if (input.errorCode) return null;
   return (
     <>
