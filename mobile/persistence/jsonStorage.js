@@ -17,9 +17,12 @@ export function createJsonStorage(storage, prefix) {
   return {
     readText,
 
-    async listKeys() {
+    async listKeys(keyPrefix = '') {
       const keys = await storage.getAllKeys().catch(throwStorageError);
-      return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+      const fullPrefix = prefix + keyPrefix;
+      return keys
+        .filter((key) => key.startsWith(fullPrefix))
+        .map((key) => key.slice(prefix.length));
     },
 
     /** Returns null for a missing key. */

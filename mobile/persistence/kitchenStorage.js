@@ -1,6 +1,6 @@
 // One kitchen's keys, under `kitchen/<kitchenId>/`. No step relies on two keys changing together.
 
-import { compareBySequence, groupBy, mergeWrites } from '@apronlog/domain';
+import { groupBy, mergeWrites } from '@apronlog/domain';
 import { AppError } from '../errors/AppError.js';
 import { createJsonStorage } from './jsonStorage.js';
 
@@ -29,12 +29,16 @@ function getSyncedKey({ table, payload }) {
   return `${RECORD_PREFIX}${table}/${payload.id}`;
 }
 
+function getKeyPrefix(key) {
+  return key.slice(0, key.indexOf('/') + 1);
+}
+
+function getKeyDate(dayKey) {
+  return dayKey.slice(DAY_PREFIX.length);
+}
+
 export function createKitchenStorage(storage, kitchenId) {
   const json = createJsonStorage(storage, `kitchen/${kitchenId}/`);
-
-  function readValuesWithPrefix(keys, prefix) {
-    return json.readValues(keys.filter((key) => key.startsWith(prefix)));
-  }
 
   async function readSyncState() {
     const syncState = (await json.readValue(SYNC_STATE_KEY)) ?? INITIAL_SYNC_STATE;
@@ -64,23 +68,23 @@ export function createKitchenStorage(storage, kitchenId) {
   }
 
   return {
-    /** Reads everything that is not stored by date. */
+    /** Reads everything that is not stored by date, and lists the `storedDates` in no order. */
     async readUndatedState() {
       const syncState = await readSyncState();
-      const keys = await json.listKeys();
-      const pendingWrites = await readValuesWithPrefix(keys, PENDING_PREFIX);
-      const recordVersions = await readValuesWithPrefix(keys, RECORD_PREFIX);
+      const keysByPrefix = groupBy(await json.listKeys(), getKeyPrefix);
+      const pendingWrites = await json.readValues(keysByPrefix.get(PENDING_PREFIX) ?? []);
+      const recordVersions = await json.readValues(keysByPrefix.get(RECORD_PREFIX) ?? []);
       return {
         syncState,
         pendingWrites: pendingWrites.sort((first, second) => first.queueIndex - second.queueIndex),
-        undatedWrites: recordVersions.flat().sort(compareBySequence),
+        undatedWrites: recordVersions.flat(),
+        storedDates: (keysByPrefix.get(DAY_PREFIX) ?? []).map(getKeyDate),
       };
     },
 
     /** Lists the business dates that have synced writes, oldest first. */
     async listStoredDates() {
-      const dayKeys = (await json.listKeys()).filter((key) => key.startsWith(DAY_PREFIX));
-      return dayKeys.map((key) => key.slice(DAY_PREFIX.length)).sort();
+      return (await json.listKeys(DAY_PREFIX)).map(getKeyDate).sort();
     },
 
     async readDayWrites(dates) {
@@ -128,7 +132,7 @@ export function createKitchenStorage(storage, kitchenId) {
     },
 
     async readPendingUploads() {
-      return readValuesWithPrefix(await json.listKeys(), UPLOAD_PREFIX);
+      return json.readValues(await json.listKeys(UPLOAD_PREFIX));
     },
 
     writePendingUpload(upload) {

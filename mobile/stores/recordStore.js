@@ -82,12 +82,11 @@ export function createRecordStore({ kitchenStorage, getNow }) {
   }
 
   async function loadRecords() {
-    const { syncState, pendingWrites, undatedWrites } = await kitchenStorage.readUndatedState();
+    const { syncState, pendingWrites, undatedWrites, storedDates } =
+      await kitchenStorage.readUndatedState();
     const undatedSet = createRecordSet(undatedWrites);
     const startDate = getStartDate(undatedSet, syncState);
-    const recentDates = (await kitchenStorage.listStoredDates()).filter(
-      (date) => date >= startDate,
-    );
+    const recentDates = storedDates.filter((date) => date >= startDate);
     const dates = [...recentDates, ...syncState.preloadDates];
     const syncedSet = await addStoredDays(undatedSet, kitchenStorage, dates);
     const visibleWrites = pendingWrites.filter(isVisible).map(({ write }) => write);

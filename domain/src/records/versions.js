@@ -8,6 +8,8 @@ export function compareBySequence(first, second) {
 
 /** Merges by write id. A synced copy replaces a stored one; a pending copy never does. */
 export function mergeWrites(storedWrites, incomingWrites) {
+  // Nearly every record has one version, and start-up builds thousands of them.
+  if (storedWrites.length === 0 && incomingWrites.length === 1) return incomingWrites;
   const writesById = new Map(storedWrites.map((write) => [write.id, write]));
   for (const write of incomingWrites) {
     if (write.sequence !== undefined || !writesById.has(write.id)) writesById.set(write.id, write);
@@ -47,7 +49,9 @@ export function resolveRecord(versions, corrections = []) {
       corrections,
       // A log cannot be edited after 15 minutes, so a correction also resolves its conflict.
       hasConflict:
-        corrections.length === 0 && heads.some((head) => !isEqualJson(head.payload, payload)),
+        heads.length > 1 &&
+        corrections.length === 0 &&
+        heads.some((head) => !isEqualJson(head.payload, payload)),
       isSynced: currentVersion.sequence !== undefined,
     },
   };
