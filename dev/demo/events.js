@@ -33,7 +33,11 @@ export function listLogEvents(random, stamp, { table, fields, followUps = [] }) 
   const businessDate = getBusinessDate(stamp.timestamp, KITCHEN_DEFAULTS);
   const reference = { table, recordId: random.createId(), businessDate };
   return [
-    createRecordEvent(stamp, table, { ...fields, id: reference.recordId }),
+    {
+      ...stamp,
+      buildWrite: (context) =>
+        buildCreateWrite({ ...context, createId: () => reference.recordId }, table, fields),
+    },
     ...followUps.map(({ delayMinutes, staffName = stamp.staffName, buildWrite }) => ({
       timestamp: addMinutes(stamp.timestamp, delayMinutes),
       staffName,
