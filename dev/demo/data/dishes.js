@@ -54,7 +54,7 @@ export const DISHES = [
   {
     name: 'Chips',
     allergens: [],
-    notes: `${SHARED_FRYER} Malt vinegar, if added, contains barley.`,
+    notes: 'Fried in their own fryer. Malt vinegar, if added, contains barley.',
   },
   { name: 'Pilav rice', allergens: ['gluten', 'milk'], notes: 'Made with wheat orzo and butter.' },
   {

@@ -31,7 +31,7 @@ function describeProveIt({ details }, context) {
     safeMethod: getItemName('safeMethods', details.methodId, context),
     food: details.food,
     proof: details.description,
-    temperature: temperature && { label: t('records.fields.coreTemperature'), value: temperature },
+    coreTemperature: temperature,
   };
   return {
     title: joinParts(t('records.types.prove_it'), values.food),

@@ -18,7 +18,7 @@ import { buildFootnoteTable, getFootnoteMark } from './recordText.js';
 const FIELD_WEIGHTS_BY_TYPE = {
   note: { problem: 39, action: 39 },
   extra_check: { check: 16, details: 62 },
-  prove_it: { safeMethod: 15, food: 14, proof: 39, temperature: 13.5 },
+  prove_it: { safeMethod: 15, food: 14, proof: 39, coreTemperature: 13.5 },
   probe_check: { icedTemperature: 14, boilingTemperature: 15, result: 14, action: 35 },
 };
 const STATUS_STYLES = { unsigned: 'smallAlert', today: 'smallMuted', closed: 'smallMuted' };

@@ -26,9 +26,8 @@ export function CoolingFinishScreen({ navigation, route }) {
     },
   });
 
-  const isClosedElsewhere =
-    !isCoolingUnfinished(recordSet, entry) && !form.isSubmitting && !isSaved;
-  if (isClosedElsewhere) {
+  const isAlreadyClosed = !isCoolingUnfinished(recordSet, entry) && !form.isSubmitting && !isSaved;
+  if (isAlreadyClosed) {
     return (
       <Screen title={t('logs.cooling.finish')}>
         <EmptyListPlaceholder

@@ -8,21 +8,21 @@ import { useFeedback } from '@/hooks/useFeedback';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getErrorMessage } from '@/i18n/errorMessages';
 
-export function PairedProbePanel({ probe, onForget }) {
+export function PairedProbePanel({ probe, onUnpair }) {
   const { t } = useTranslation();
   const { requestConfirmation } = useFeedback();
   const { formatTemperature } = useFormatters();
   const [testValueC, setTestValueC] = useState(null);
   const { isReading, error, startRead } = useProbeReading(setTestValueC);
 
-  async function confirmForget() {
+  async function confirmUnpairing() {
     const isConfirmed = await requestConfirmation({
       title: t('probe.forget.title', { name: probe.name }),
       message: t('probe.forget.message'),
       confirmLabel: t('probe.forget.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) onForget();
+    if (isConfirmed) onUnpair();
   }
 
   function getNoticeProps() {
@@ -53,7 +53,7 @@ export function PairedProbePanel({ probe, onForget }) {
           icon="link-off"
           tone="error"
           title={t('probe.forget.button')}
-          onPress={confirmForget}
+          onPress={confirmUnpairing}
         />
       </RowGroup>
       <Notice {...getNoticeProps()} />

@@ -45,7 +45,7 @@ export function ProbeScreen({ navigation }) {
         <PairedProbePanel
           key={pairedProbe.id}
           probe={pairedProbe}
-          onForget={() => savePairedProbe(null)}
+          onUnpair={() => savePairedProbe(null)}
         />
       ) : (
         <EmptyListPlaceholder

@@ -51,7 +51,7 @@ export function ConflictVersions({ record, onResolved }) {
     });
   }
 
-  const [keepVersion] = useAsyncAction(async ({ head, number, allergens }) => {
+  const [resolveConflict] = useAsyncAction(async ({ head, number, allergens }) => {
     if (allergens && !(await confirmAllergenRemoval(allergens))) return;
     await recordWriter.saveWrites((writeContext) => [
       buildConflictResolutionWrite(writeContext, record, head),
@@ -84,7 +84,7 @@ export function ConflictVersions({ record, onResolved }) {
             <ActionButton
               variant="outlined"
               label={t('records.conflict.keep', { number })}
-              onPress={() => keepVersion({ head, number, allergens })}
+              onPress={() => resolveConflict({ head, number, allergens })}
             />
           )}
         </View>

@@ -35,13 +35,13 @@ export function useReviewForm(content, draft) {
   const { fromDate } = content;
 
   function getErrors({ problems, actions, ...answersByKey }) {
-    const lacksAction = isReviewActionRequired(content, problems) && actions.trim() === '';
+    const isActionMissing = isReviewActionRequired(content, problems) && actions.trim() === '';
     return {
       ...Object.fromEntries(
         REVIEW_QUESTION_KEYS.map((key) => [key, getAnswerErrors(answersByKey[key])]),
       ),
       problems: getTextError(problems, BODY_LIMITS),
-      actions: lacksAction ? t('review.actions.required') : getTextError(actions, BODY_LIMITS),
+      actions: isActionMissing ? t('review.actions.required') : getTextError(actions, BODY_LIMITS),
     };
   }
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { openSettings, queryPinLock } from '../support/accountActions.js';
-import { renderApp } from '../support/renderApp.jsx';
+import { createDevice, renderApp } from '../support/renderApp.jsx';
 import { startChecks } from '../support/temperatures.js';
 import {
   advanceTime,
@@ -84,4 +84,13 @@ test('applies the chosen theme to system controls', async () => {
   await pressRole('tab', 'Dark');
 
   expect(adapters.appearance.themeMode).toBe('dark');
+});
+
+test('hides the splash screen once the app has loaded', async () => {
+  const { adapters, launchApp } = createDevice();
+  const hideSplashScreen = jest.spyOn(adapters.splashScreen, 'hide');
+
+  await launchApp();
+
+  expect(hideSplashScreen).toHaveBeenCalledTimes(1);
 });

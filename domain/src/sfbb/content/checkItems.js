@@ -146,7 +146,7 @@ export const CHECK_ITEMS_BY_PHASE = {
     {
       key: 'prove_it',
       label: {
-        en: "Today's Prove-it checks are in the diary",
+        en: "Today's Prove it checks are in the diary",
         tr: 'Bugünkü kanıtlama kontrolleri günlüğe yazıldı',
       },
       linkedLog: 'prove_it',
