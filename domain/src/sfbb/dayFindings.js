@@ -4,7 +4,7 @@
 import { getCleaningDayProgress } from '../cleaning/summary.js';
 import { CHECK_PHASES } from '../codes.js';
 import { getOpenFlags } from '../flags.js';
-import { getConfigurationOnDate, getKitchen } from '../kitchen.js';
+import { getKitchen } from '../kitchen.js';
 import {
   countChecks,
   getEquipmentStatuses,
@@ -13,17 +13,17 @@ import {
 } from '../monitoring/checks.js';
 import { getDayRecords } from '../records/queries.js';
 import { getBusinessDate } from '../time/businessDate.js';
-import { getDaySignoff } from './signoffs.js';
+import { getDaySignoff, isSignoffDue } from './signoffs.js';
 
 function omitZeroCounts(findings) {
   return findings.filter(({ count }) => count > 0);
 }
 
 function listUnsignedPhases(recordSet, businessDate) {
-  const items = getConfigurationOnDate(recordSet, 'checkItems', businessDate);
   return CHECK_PHASES.filter(
     (phase) =>
-      items.some((item) => item.phase === phase) && !getDaySignoff(recordSet, businessDate, phase),
+      isSignoffDue(recordSet, businessDate, phase) &&
+      !getDaySignoff(recordSet, businessDate, phase),
   );
 }
 

@@ -9,7 +9,7 @@ import { getBusinessDate } from '../time/businessDate.js';
 import { addMinutes } from '../time/calendar.js';
 import { getDiaryDayStatus } from './diary.js';
 import { getDueTimes } from './dueTimes.js';
-import { getCheckItems, getDaySignoff } from './signoffs.js';
+import { getCheckItems, getDaySignoff, isSignoffDue } from './signoffs.js';
 
 const GRACE_MINUTES = 60;
 const CLEANING_LEAD_MINUTES = 120;
@@ -45,6 +45,7 @@ function isClosingStage(stage) {
 function getPhaseCandidate(recordSet, { businessDate, dueTimes, now, stage }, phase) {
   const count = getCheckItems(recordSet, phase).length;
   if (count === 0 || getDaySignoff(recordSet, businessDate, phase)) return null;
+  if (!isSignoffDue(recordSet, businessDate, phase)) return null;
   const isAvailable = phase === 'opening' || isClosingStage(stage);
   return { ...getDueFields(dueTimes[phase], now), count, isAvailable };
 }

@@ -2,6 +2,7 @@
 // bilingual `NOT_APPLICABLE_SUGGESTIONS`.
 
 import { CHECK_PHASES } from '../codes.js';
+import { isKitchenOpen } from '../kitchen.js';
 import { getPercentage } from '../percentage.js';
 import { getAllRecords, getDayRecords, getPeriodRecords, getRecords } from '../records/queries.js';
 import { getTextError, TEXT_LIMITS } from '../text.js';
@@ -62,9 +63,12 @@ export function getDaySignoff(recordSet, businessDate, phase) {
   return signoffs.find((signoff) => signoff.phase === phase) ?? null;
 }
 
-// The items in force at the due time decide, so an afternoon Setup has no opening gap, and deleting
-// the items afterwards does not remove one.
-function hadDueItems(recordSet, businessDate, phase) {
+/**
+ * The items in force at the due time decide, so an afternoon Setup has no opening gap, and deleting
+ * the items afterwards does not remove one.
+ */
+export function isSignoffDue(recordSet, businessDate, phase) {
+  if (!isKitchenOpen(recordSet, businessDate)) return false;
   const dueAt = getDueTimes(recordSet, businessDate)[phase];
   return getAllRecords(recordSet, 'checkItems')
     .map(({ meta }) => meta.versions.findLast(({ createdAt }) => createdAt <= dueAt)?.payload)
@@ -86,7 +90,7 @@ export function getSignoffSummary(recordSet, period) {
   const duePhases = listOpenDays(recordSet, period).flatMap(({ businessDate, hasEnded }) =>
     CHECK_PHASES.flatMap((phase) => {
       const isSigned = getDaySignoff(recordSet, businessDate, phase) !== null;
-      const isDue = isSigned || (hasEnded && hadDueItems(recordSet, businessDate, phase));
+      const isDue = isSigned || (hasEnded && isSignoffDue(recordSet, businessDate, phase));
       return isDue ? [{ businessDate, phase, isSigned }] : [];
     }),
   );

@@ -1,11 +1,10 @@
 import {
-  getCheckItems,
   getCleaningDayProgress,
   getDaySignoff,
   getDueTimes,
   getRecords,
   getTemperatureDayProgress,
-  isKitchenOpen,
+  isSignoffDue,
 } from '@apronlog/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -41,9 +40,8 @@ function ChecksRow({ phase, recordSet, businessDate, now }) {
       });
       return { subtitle, tone: 'success', badge: getProgressBadge(t, { isComplete: true }) };
     }
-    const isDueToday =
-      isKitchenOpen(recordSet, businessDate) && getCheckItems(recordSet, phase).length > 0;
-    if (!isDueToday) return { subtitle: t('home.day.nothingDue') };
+    if (!isSignoffDue(recordSet, businessDate, phase))
+      return { subtitle: t('home.day.nothingDue') };
     const dueAt = getDueTimes(recordSet, businessDate)[phase];
     return {
       subtitle: t('home.day.dueAt', { time: formatTime(dueAt) }),

@@ -31,6 +31,15 @@ test('starts the opening checks first', async () => {
   expect(screen.getByRole('checkbox', { name: 'Floors are clean' })).toBeOnTheScreen();
 });
 
+test('does not ask for opening checks that were due before Setup', async () => {
+  const kitchen = createTestKitchen({ createdAt: getTimestamp('14:00') });
+  kitchen.createRecord('checkItems', { phase: 'opening', label: 'Floors are clean' });
+
+  await renderApp({ kitchen, now: getTimestamp('14:05') });
+
+  expect(screen.queryByText(/Start opening checks|Not signed/)).toBeNull();
+});
+
 test('shows who signed the opening checks and when', async () => {
   const kitchen = createKitchenWithCheck('opening');
   kitchen.createRecord(
