@@ -52,10 +52,10 @@ export async function startTestServer({ port = 0, ...appOptions } = {}) {
   });
   httpServer.on('request', app);
 
-  async function stop() {
+  async function stopServer() {
     httpServer.close().closeAllConnections();
     await Promise.all([mailServer.stop(), database.drop()]);
   }
 
-  return { url, database, pool: database.pool, mailServer, stop };
+  return { url, database, pool: database.pool, mailServer, stop: stopServer };
 }
