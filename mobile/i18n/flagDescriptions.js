@@ -12,6 +12,7 @@ import {
   isResolvingAction,
   TEMPERATURE_LIMITS,
 } from '@apronlog/domain';
+import { getActionName } from './actionNames.js';
 
 /** Joins `sentences`, and explains why a `valueC` equal to `limitC` fails. */
 function describeProblem(sentences, { valueC, limitC, direction }, { t, formatters }) {
@@ -153,5 +154,5 @@ export function describeFlagAction(flag, action, context) {
   const description = context.formatters.formatText(action, 'description');
   const recheck = describeRecheck(flag, action, context);
   if (isPlainRecheck(action)) return { title: recheck, description, recheck: null };
-  return { title: context.t(`common.actionTypes.${action.actionType}`), description, recheck };
+  return { title: getActionName(context.t, action), description, recheck };
 }

@@ -1,4 +1,5 @@
 import { findParentLog, getRecord, TEMPERATURE_LIMITS } from '@apronlog/domain';
+import { getActionName } from '../actionNames.js';
 import { formatCode, formatOptionalTemperature, getItemName, joinParts } from './values.js';
 
 function describeReading({ equipmentId, valueC, inRange, source, note }, context) {
@@ -56,10 +57,8 @@ function describeCorrectiveAction(action, context) {
       formatOptionalTemperature(action.recheckValueC, context) ??
       (action.recheckImpossible && t('records.values.notPossible')),
   };
-  const actionName =
-    action.actionType === 'other' ? t('records.types.correctiveActions') : values.action;
   return {
-    title: joinParts(values.subject, actionName),
+    title: joinParts(values.subject, getActionName(t, action)),
     summary: joinParts(
       values.details,
       values.recheck && t('records.values.recheck', { value: values.recheck }),
